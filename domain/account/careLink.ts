@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+export const careLinkSchema = z.object({
+  id: z.string(),
+  wearerId: z.string(),
+  // Names are copied here because neither person may read the other's profile.
+  wearerName: z.string(),
+  wearerEmail: z.string(),
+  carerEmail: z.string(),
+  carerId: z.string().optional(),
+  carerName: z.string().optional(),
+  state: z.enum(['pending', 'accepted', 'revoked']),
+  createdAt: z.number(),
+});
+export type CareLink = z.infer<typeof careLinkSchema>;
+
+/** A link's document id. The security rules work it out the same way. */
+export function careLinkKey(wearerId: string, carerEmail: string): string {
+  return `${wearerId}:${carerEmail}`;
+}

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+export const LOW_BATTERY_PERCENT = 20;
+export const MAX_DEVICE_TEXT_LENGTH = 100;
+
+export const deviceSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  bleId: z.string(),
+  name: z.string(),
+  firmware: z.string(),
+  pairedAt: z.number(),
+  lastSyncAt: z.number().optional(),
+  battery: z.number().optional(),
+});
+export type Device = z.infer<typeof deviceSchema>;
+
+export function isBatteryLow(percent: number | undefined): boolean {
+  return percent !== undefined && percent <= LOW_BATTERY_PERCENT;
+}

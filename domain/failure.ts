@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+const MESSAGES = {
+  unreachable: 'Wristward cannot be reached. Check your connection and try again.',
+  timeout: 'This is taking too long. Please try again.',
+  refused: 'You do not have access to this.',
+  unexpected: 'Something went wrong. Please try again.',
+  wrongCredentials: 'Wrong email or password.',
+  emailTaken: 'That email already has an account. Sign in instead.',
+  weakPassword: 'That password is too easy to guess. Choose a longer one.',
+  tooManyRequests: 'Too many attempts. Wait a few minutes and try again.',
+  recentSignInNeeded: 'For your safety, confirm it is you with an emailed code first.',
+  codeWrong: 'That code is not right. Check the newest email and try again.',
+  codeExpired: 'That code has expired. Ask for a new one.',
+  codeUsed: 'That code has already been used. Ask for a new one.',
+  tooManyTries: 'Too many wrong tries. Ask for a new code.',
+  tooManyCodes: 'This address has had 10 codes in a day. Try again tomorrow.',
+  mailDown: 'We could not send the email just now. Please try again in a few minutes.',
+  addressUnproven: 'Confirm your email address first.',
+  inviteSelf: 'That is your own address. Enter your carer’s.',
+  alreadyInvited: 'You have already invited this person.',
+  alreadyCarer: 'This person already follows you.',
+  tooManyCarers: 'You can have up to 10 carers. Remove one to invite another.',
+  tooManyInvitations: 'You have sent 20 invitations in a day. Try again tomorrow.',
+  invitationGone: 'That invitation is no longer open.',
+  notFollowing: 'You no longer follow this person.',
+  deviceUnreachable: 'Could not connect. Keep the bracelet close to the phone and try again.',
+  deviceUnsupported: 'This device is not supported. It offers no readings that Wristward knows.',
+  cannotCall: 'This phone could not start the call.',
+  cannotText: 'This phone could not open a text message.',
+} as const;
+
+export type FailureReason = keyof typeof MESSAGES;
+
+/** How a Cloud Function names its refusal, in the error's `details`. */
+export const failureDetailsSchema = z.object({
+  reason: z.enum(Object.keys(MESSAGES) as FailureReason[]),
+});
+
+/** An expected way for something to go wrong, with words fit to show. */
+export class Failure extends Error {
+  constructor(
+    readonly reason: FailureReason,
+    cause?: unknown,
+  ) {
+    super(MESSAGES[reason], { cause });
+  }
+}
+
+export function isFailure(error: unknown, ...reasons: FailureReason[]): error is Failure {
+  return error instanceof Failure && reasons.includes(error.reason);
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof Failure ? error.message : MESSAGES.unexpected;
+}

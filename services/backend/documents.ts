@@ -1,0 +1,68 @@
+import { deleteDoc, doc, setDoc, updateDoc } from 'firebase/firestore';
+import { getDoc, doc as restDoc } from 'firebase/firestore/lite';
+
+import { isFailure } from '@/domain/failure';
+import { SERVER_FORMAT } from '@/domain/paths';
+import { withDeadline } from '@/services/async/timers';
+import type { FirebaseClients } from '@/services/backend/firebaseClients';
+import {
+  type BackendServices,
+  createRequest,
+  REQUEST_LIMIT_MS,
+  throwAsFailure,
+} from '@/services/backend/request';
+import type { Streams } from '@/services/backend/streams';
+
+/**
+ * Small writes: alerts, SOS events and settings. They are tried even when the phone believes
+ * it is offline, because iOS can miss a change of network in the background.
+ */
+export interface DocumentsApi {
+  set(path: string, fields: object): Promise<void>;
+  update(path: string, fields: object): Promise<void>;
+  remove(path: string): Promise<void>;
+  exists(path: string): Promise<boolean>;
+}
+
+export function createDocumentsApi(
+  { live, rest }: FirebaseClients,
+  streams: Streams,
+  services: BackendServices,
+): DocumentsApi {
+  const request = createRequest(services);
+  const pending = new Map<string, { content: string; written: Promise<void> }>();
+
+  // The SDK holds a write until the server answers. A retry waits on that same write,
+  // or a long outage would pile up copies of it in front of the next SOS.
+  function startOnce(path: string, content: string, start: () => Promise<void>): Promise<void> {
+    const held = pending.get(path);
+    if (held?.content === content) return held.written;
+    const written = start()
+      .catch(throwAsFailure)
+      .finally(() => pending.get(path)?.written === written && pending.delete(path));
+    pending.set(path, { content, written });
+    return written;
+  }
+
+  async function write(
+    path: string,
+    fields: object | null,
+    start: () => Promise<void>,
+  ): Promise<void> {
+    try {
+      const written = startOnce(path, JSON.stringify(fields), start);
+      await withDeadline(services.clock, REQUEST_LIMIT_MS, written);
+    } catch (error) {
+      if (isFailure(error, 'timeout')) await streams.restartIfStalled();
+      throw error;
+    }
+  }
+
+  return {
+    set: (path, fields) =>
+      write(path, fields, () => setDoc(doc(live, path), { ...fields, format: SERVER_FORMAT })),
+    update: (path, fields) => write(path, fields, () => updateDoc(doc(live, path), fields)),
+    remove: (path) => write(path, null, () => deleteDoc(doc(live, path))),
+    exists: async (path) => (await request(() => getDoc(restDoc(rest, path)))).exists(),
+  };
+}

@@ -1,0 +1,68 @@
+import { doc, type Firestore, runTransaction, writeBatch } from 'firebase/firestore/lite';
+
+import { paths, SERVER_FORMAT } from '@/domain/paths';
+import { isReading, type Reading, type Row, rowSchema, tombstoneOf } from '@/domain/reading';
+import { type Latest, latestSchema } from '@/domain/readings/latest';
+import type { Day } from '@/domain/time/day';
+import { createParseDocuments } from '@/services/backend/parseDocuments';
+import { type BackendServices, createRequest } from '@/services/backend/request';
+import { summaryChange } from '@/services/backend/summaryChange';
+
+/** Each write changes readings and their day's summary together, or not at all. */
+export interface ReadingWrites {
+  /** The rules refuse the whole batch if any of it is already stored, so nothing counts twice. */
+  add(userId: string, day: Day, readings: Reading[]): Promise<void>;
+  /** Safe to repeat. */
+  remove(reading: Reading): Promise<void>;
+  /** `revise` is given `latest` and the rows at `readingIds` as they stand when it is written. */
+  reviseLatest(
+    userId: string,
+    readingIds: string[],
+    revise: (current: Latest | undefined, rows: Row[]) => Latest,
+  ): Promise<{ latest: Latest; rows: Row[] }>;
+}
+
+export function createReadingWrites(db: Firestore, services: BackendServices): ReadingWrites {
+  const request = createRequest(services);
+  const parse = createParseDocuments(services.reportError);
+  const format = SERVER_FORMAT;
+
+  return {
+    add(userId, day, readings) {
+      const batch = writeBatch(db);
+      for (const reading of readings) {
+        batch.set(doc(db, paths.readings(userId), reading.id), { ...reading, format });
+      }
+      batch.set(doc(db, paths.days(userId), day), summaryChange(day, readings, 1), { merge: true });
+      return request(() => batch.commit());
+    },
+
+    remove: ({ userId, id }) =>
+      request(() =>
+        runTransaction(db, async (transaction) => {
+          const ref = doc(db, paths.readings(userId), id);
+          // The stored copy is the one that was counted: another phone may have sent it.
+          const [stored] = parse(rowSchema, [await transaction.get(ref)]);
+          if (!isReading(stored)) return;
+          const change = summaryChange(stored.day, [stored], -1);
+          transaction.set(ref, { ...tombstoneOf(stored), format });
+          transaction.set(doc(db, paths.days(userId), stored.day), change, { merge: true });
+        }),
+      ),
+
+    reviseLatest: (userId, readingIds, revise) =>
+      request(() =>
+        runTransaction(db, async (transaction) => {
+          const ref = doc(db, paths.latest, userId);
+          const [current, ...stored] = await Promise.all([
+            transaction.get(ref),
+            ...readingIds.map((id) => transaction.get(doc(db, paths.readings(userId), id))),
+          ]);
+          const rows = parse(rowSchema, stored);
+          const latest = revise(parse(latestSchema, [current])[0], rows);
+          transaction.set(ref, { ...latest, format });
+          return { latest, rows };
+        }),
+      ),
+  };
+}
