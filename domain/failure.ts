@@ -17,6 +17,7 @@ const MESSAGES = {
   tooManyCodes: 'This address has had 10 codes in a day. Try again tomorrow.',
   mailDown: 'We could not send the email just now. Please try again in a few minutes.',
   addressUnproven: 'Confirm your email address first.',
+  accountBeingDeleted: 'This account is still being deleted. Try again in a few minutes.',
   inviteSelf: 'That is your own address. Enter your carer’s.',
   alreadyInvited: 'You have already invited this person.',
   alreadyCarer: 'This person already follows you.',

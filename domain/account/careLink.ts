@@ -18,3 +18,7 @@ export type CareLink = z.infer<typeof careLinkSchema>;
 export function careLinkKey(wearerId: string, carerEmail: string): string {
   return `${wearerId}:${carerEmail}`;
 }
+
+export function acceptedWearerIds(links: CareLink[]): string[] {
+  return links.filter((link) => link.state === 'accepted').map((link) => link.wearerId);
+}

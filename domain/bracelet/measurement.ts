@@ -1,0 +1,38 @@
+import type { Units } from '@/domain/account/user';
+import { type Metric, METRIC_FACTS, type MetricValue } from '@/domain/metrics';
+import type { Status } from '@/domain/reading';
+import { describeValue } from '@/domain/readings/format';
+
+export const MEASUREMENT_LIMIT_SECONDS = 60;
+
+export interface MeasuredValue extends MetricValue {
+  status: Status;
+}
+
+export interface Measurement {
+  phase: 'connecting' | 'measuring' | 'finished' | 'unreachable';
+  metrics: Metric[];
+  values: MeasuredValue[];
+  /** Asked for, but this device has no sensor for them. */
+  unsupported: Metric[];
+}
+
+export function missingMetrics({ metrics, values, unsupported }: Measurement): Metric[] {
+  return metrics.filter(
+    (metric) => !unsupported.includes(metric) && !values.some((value) => value.metric === metric),
+  );
+}
+
+/** `No reading for blood oxygen, UV exposure.` */
+export function describeMissing(measurement: Measurement): string | undefined {
+  const nouns = missingMetrics(measurement).map((metric) => METRIC_FACTS[metric].noun);
+  return nouns.length > 0 ? `No reading for ${nouns.join(', ')}.` : undefined;
+}
+
+export function describeMeasurement(measurement: Measurement, units: Units): string {
+  const lines = measurement.values.map(
+    (value) =>
+      `${METRIC_FACTS[value.metric].label}: ${describeValue(value, units)}, ${value.status}`,
+  );
+  return [...lines, describeMissing(measurement)].filter(Boolean).join('\n');
+}

@@ -1,0 +1,121 @@
+import type { BraceletFrame } from '@/domain/bracelet/frames';
+import type { Characteristic } from '@/domain/bracelet/gatt';
+import { PacketReader } from '@/domain/bracelet/packetReader';
+import type { Metric } from '@/domain/metrics';
+import { SECOND_MS } from '@/domain/time/durations';
+import { momentOfWallClock, type Zone } from '@/domain/time/wallClock';
+
+const MMHG_PER_KPA = 7.50062;
+// The status bits with which an oximeter doubts its own values. Others appear on good ones.
+const DOUBTFUL_MEASUREMENT_BITS = [6, 10, 11, 12, 13, 14, 15];
+const DOUBTFUL_SENSOR_BITS = [1, 3, 7, 11, 13, 14, 15];
+
+type Details = Pick<BraceletFrame, 'ts' | 'stored'> & { value2?: number };
+
+function hasBit(flags: number, bit: number): boolean {
+  return (flags & (1 << bit)) !== 0;
+}
+
+function reading(metric: Metric, value: number | undefined, details?: Details): BraceletFrame[] {
+  return value === undefined ? [] : [{ type: 'reading', metric, value, ...details }];
+}
+
+/** A dated packet comes from the device's memory. An undated one is live. */
+function dated(wallClock: number | undefined, zone: Zone): Details {
+  if (wallClock === undefined) return {};
+  return { ts: momentOfWallClock(wallClock, zone) / SECOND_MS, stored: true };
+}
+
+function heartRate(packet: PacketReader): BraceletFrame[] {
+  const flags = packet.uint8();
+  const bpm = hasBit(flags, 0) ? packet.uint16() : packet.uint8();
+  const isOffSkin = hasBit(flags, 2) && !hasBit(flags, 1);
+  return isOffSkin ? [] : reading('hr', bpm);
+}
+
+function bloodPressure(packet: PacketReader, zone: Zone): BraceletFrame[] {
+  const flags = packet.uint8();
+  const isKpa = hasBit(flags, 0);
+  const [systolic, diastolic] = [packet.sfloat(), packet.sfloat(), packet.sfloat()].map(
+    (pressure) =>
+      isKpa && pressure !== undefined ? Math.round(pressure * MMHG_PER_KPA) : pressure,
+  );
+  const when = dated(hasBit(flags, 1) ? packet.dateTime() : undefined, zone);
+  const pulse = hasBit(flags, 2) ? packet.sfloat() : undefined;
+  return [
+    ...reading('bp', systolic, { ...when, value2: diastolic }),
+    ...reading('hr', pulse, when),
+  ];
+}
+
+function isDoubtful(
+  packet: PacketReader,
+  hasMeasurementStatus: boolean,
+  hasSensorStatus: boolean,
+): boolean {
+  const measurement = hasMeasurementStatus ? packet.uint16() : 0;
+  const sensor = hasSensorStatus ? packet.uint24() : 0;
+  return (
+    DOUBTFUL_MEASUREMENT_BITS.some((bit) => hasBit(measurement, bit)) ||
+    DOUBTFUL_SENSOR_BITS.some((bit) => hasBit(sensor, bit))
+  );
+}
+
+function oximeterSpot(packet: PacketReader, zone: Zone): BraceletFrame[] {
+  const flags = packet.uint8();
+  const [spo2, pulse] = [packet.sfloat(), packet.sfloat()];
+  const wallClock = hasBit(flags, 0) ? packet.dateTime() : undefined;
+  if (isDoubtful(packet, hasBit(flags, 1), hasBit(flags, 2))) return [];
+  const isClockUnset = hasBit(flags, 4);
+  const when = dated(isClockUnset ? undefined : wallClock, zone);
+  return [...reading('spo2', spo2, when), ...reading('hr', pulse, when)];
+}
+
+function oximeterStream(packet: PacketReader): BraceletFrame[] {
+  const flags = packet.uint8();
+  const [spo2, pulse] = [packet.sfloat(), packet.sfloat()];
+  // The same pair again, averaged over a shorter and a longer time.
+  if (hasBit(flags, 0)) packet.skip(4);
+  if (hasBit(flags, 1)) packet.skip(4);
+  if (isDoubtful(packet, hasBit(flags, 2), hasBit(flags, 3))) return [];
+  return [...reading('spo2', spo2), ...reading('hr', pulse)];
+}
+
+function uv(packet: PacketReader): BraceletFrame[] {
+  return reading('uv', packet.uint8());
+}
+
+function battery(packet: PacketReader): BraceletFrame[] {
+  const value = packet.uint8();
+  return value <= 100 ? [{ type: 'battery', value }] : [];
+}
+
+interface StandardCharacteristic {
+  decode(packet: PacketReader, zone: Zone): BraceletFrame[];
+  metrics: Metric[];
+  /** A `stream` sends about once a second, a `notify` when it has something, a `read` never. */
+  delivery: 'stream' | 'notify' | 'read';
+}
+
+export const STANDARD: Partial<Record<Characteristic, StandardCharacteristic>> = {
+  heartRate: { decode: heartRate, metrics: ['hr'], delivery: 'stream' },
+  bloodPressure: { decode: bloodPressure, metrics: ['bp', 'hr'], delivery: 'notify' },
+  oximeterSpot: { decode: oximeterSpot, metrics: ['spo2', 'hr'], delivery: 'notify' },
+  oximeterStream: { decode: oximeterStream, metrics: ['spo2', 'hr'], delivery: 'stream' },
+  uv: { decode: uv, metrics: ['uv'], delivery: 'read' },
+  battery: { decode: battery, metrics: [], delivery: 'notify' },
+};
+
+/** A packet that is too short for the fields it announces gives no frames. */
+export function decodeStandardPacket(
+  characteristic: Characteristic,
+  packet: Uint8Array,
+  zone: Zone,
+): BraceletFrame[] {
+  try {
+    return STANDARD[characteristic]?.decode(new PacketReader(packet), zone) ?? [];
+  } catch (error) {
+    if (error instanceof RangeError) return [];
+    throw error;
+  }
+}

@@ -1,0 +1,137 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import { type Account, openAccount } from '@/services/account/account';
+import { createSerial } from '@/services/async/serial';
+import type { Unsubscribe } from '@/services/async/signal';
+import type { Store } from '@/services/async/store';
+import { type Login, loginSchema } from '@/services/backend/auth';
+import type { Services } from '@/services/ports/services';
+import { createLocalStore, type LocalStore, type Stored } from '@/services/storage/localStore';
+
+export type SessionState =
+  | { status: 'starting' | 'signedOut' | 'storageFailed' }
+  | { status: 'signedIn'; login: Login; account: Account };
+
+/** Keeps one Account open for whoever is signed in. */
+export interface Session {
+  state: Store<SessionState>;
+  /** Opens the last account from storage, without waiting for Firebase to restore its login. */
+  restore(): Promise<void>;
+  /** Resolves once any change of account under way has finished. */
+  account(): Promise<Account | undefined>;
+  /** Clears the account from this phone, except what is unsent, which waits for its return. */
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function createSession(services: Services): Session {
+  const { backend, notifier, randomUuid, reportError } = services;
+  const state = createStore<SessionState>(() => ({ status: 'starting' }));
+  const phoneStore = createLocalStore(services, 'phone');
+  const inTurn = createSerial();
+  const accountStops: Unsubscribe[] = [];
+  let accountStore: LocalStore | undefined;
+  let phone: { id: string; lastLogin: Stored<Login | null> } | undefined;
+  let stopWatchingAuth: Unsubscribe | undefined;
+
+  function signedIn(): { login: Login; account: Account } | undefined {
+    const now = state.getState();
+    return now.status === 'signedIn' ? now : undefined;
+  }
+
+  async function openPhone(): Promise<NonNullable<typeof phone>> {
+    if (phone) return phone;
+    const id = await phoneStore.open('id', z.string(), '');
+    if (id.getState() === '') await id.set(randomUuid());
+    const lastLogin = await phoneStore.open('login', loginSchema.nullable(), null);
+    return (phone = { id: id.getState(), lastLogin });
+  }
+
+  async function stopAccount(): Promise<void> {
+    for (const stop of accountStops.splice(0)) stop();
+    await accountStore?.close();
+  }
+
+  async function enter(login: Login): Promise<void> {
+    const { userId, email } = login;
+    const local = createLocalStore(services, `account/${userId}`);
+    accountStore = local;
+    const onClose = (...stops: Unsubscribe[]): void => void accountStops.push(...stops);
+    const phoneId = (await openPhone()).id;
+    const account = await openAccount({ ...services, userId, email, phoneId, local, onClose });
+    if (login.isProven) account.following.start();
+    state.setState({ status: 'signedIn', login, account }, true);
+  }
+
+  async function leave(): Promise<void> {
+    state.setState({ status: 'signedOut' }, true);
+    await stopAccount();
+    await (await openPhone()).lastLogin.set(null);
+    for (const id of await notifier.shownIds()) await notifier.dismiss(id);
+  }
+
+  // The stored data stays, so that signing in again loses nothing.
+  async function leaveUnasked(): Promise<void> {
+    await leave();
+    const body = 'Sign in again, so that Wristward can keep watch.';
+    await notifier.show({ id: 'signedOut', channel: 'alerts', title: 'You were signed out', body });
+  }
+
+  async function follow(login: Login | undefined): Promise<void> {
+    if (signedIn() && signedIn()?.login.userId !== login?.userId) await leaveUnasked();
+    if (!login) return state.setState({ status: 'signedOut' }, true);
+
+    void (await openPhone()).lastLogin.set(login);
+    const current = signedIn();
+    if (!current) return enter(login);
+    if (login.isProven && !current.login.isProven) {
+      await backend.streams.restart();
+      current.account.following.start();
+      state.setState({ status: 'signedIn', login, account: current.account }, true);
+    }
+  }
+
+  function change(step: () => Promise<void>): Promise<void> {
+    return inTurn(() =>
+      step().catch(async (error: unknown) => {
+        reportError(error);
+        await stopAccount();
+        state.setState({ status: 'storageFailed' }, true);
+      }),
+    );
+  }
+
+  return {
+    state,
+    restore: () =>
+      change(async () => {
+        stopWatchingAuth?.();
+        const lastLogin = (await openPhone()).lastLogin.getState();
+        if (lastLogin) await follow(lastLogin);
+        stopWatchingAuth = backend.auth.onChange((login) => change(() => follow(login)));
+      }),
+    account: () => inTurn(async () => signedIn()?.account),
+    signOut: () =>
+      inTurn(async () => {
+        const account = signedIn()?.account;
+        await backend.auth.signOut();
+        await leave();
+        if (account) await accountStore?.keepOnly((await account.unsent()).values);
+      }),
+    async deleteAccount() {
+      await backend.call('deleteAccount', {});
+      await inTurn(async () => {
+        await leave();
+        await accountStore?.erase();
+        await backend.auth.signOut();
+      });
+    },
+    stop: () =>
+      inTurn(() => {
+        stopWatchingAuth?.();
+        return stopAccount();
+      }),
+  };
+}

@@ -1,0 +1,101 @@
+import { ON_DEMAND_METRICS } from '@/domain/metrics';
+import type { Day } from '@/domain/time/day';
+import type { AccountScope } from '@/services/account/accountScope';
+import type { Settings } from '@/services/account/settings';
+import type { OwnAlerts } from '@/services/alerts/ownAlerts';
+import { onChangeOf, type Store } from '@/services/async/store';
+import { openBatteryWatch } from '@/services/bracelet/battery';
+import { type Connection, createConnection } from '@/services/bracelet/connection';
+import { inspectDevice } from '@/services/bracelet/inspectDevice';
+import { type Intake, openIntake } from '@/services/bracelet/intake';
+import { createMeasurer, type MeasurementRun } from '@/services/bracelet/measurer';
+import type { NearbyDevice } from '@/services/bracelet/scan';
+import { openScheduler, type Scheduler } from '@/services/bracelet/scheduler';
+import type { Readings } from '@/services/readings/readings';
+import { createRecorder } from '@/services/readings/recorder';
+import type { Sos } from '@/services/sos/sos';
+
+export interface Bracelet extends Omit<Intake, 'createReceiver'> {
+  connection: Connection;
+  scheduler: Scheduler;
+  fullDay: Store<Day | undefined>;
+  pair(device: NearbyDevice): Promise<void>;
+  measureNow(): MeasurementRun;
+}
+
+interface Parts {
+  settings: Settings;
+  readings: Readings;
+  ownAlerts: OwnAlerts;
+  sos: Sos;
+}
+
+export async function openBracelet(
+  scope: AccountScope,
+  { settings, readings, ownAlerts, sos }: Parts,
+): Promise<Bracelet> {
+  const { clock, radio, foreground, background, reportError } = scope;
+  const recorder = createRecorder(scope, settings, readings, ownAlerts);
+  const intake = await openIntake(scope, settings, {
+    record: recorder.record,
+    onSosPress: sos.onBraceletPress,
+    onBattery: await openBatteryWatch(scope, settings, readings.announce),
+    answerMeasurement: (value) => measurer.answer(value),
+    onLiveFrame: () => void scheduler.measureIfDue(),
+  });
+  const connection = createConnection(scope, bleIdToConnect, intake.createReceiver);
+  const measurer = createMeasurer(clock, connection.state);
+  const scheduler = await openScheduler(scope, settings, measurer, ownAlerts);
+
+  // After a fresh sign-in the bracelet sends its history again. Until the server has
+  // been heard, old presses would raise a false SOS and counters would start over.
+  function bleIdToConnect(): string | undefined {
+    const isCaughtUp =
+      [settings.state, ownAlerts.state, sos.events].every((store) => store.getState().isLoaded) &&
+      readings.latest.getState().revision !== undefined;
+    return isCaughtUp ? settings.state.getState().device?.bleId : undefined;
+  }
+
+  // Android lets the service start only from the front, and only with Bluetooth permitted.
+  function keepAppAwake(): void {
+    const radioState = connection.state.getState().radio;
+    const isWanted = radioState === 'ready' || radioState === 'off';
+    if (!isWanted) background.allowSleep().catch(reportError);
+    else if (foreground.isInFront()) background.stayAwake().catch(reportError);
+  }
+
+  const awaited: Store<unknown>[] = [settings.state, ownAlerts.state, sos.events, readings.latest];
+  scope.onClose(
+    ...awaited.map((store) => onChangeOf(store, bleIdToConnect, connection.refresh)),
+    onChangeOf(connection.state, (state) => state.radio, keepAppAwake),
+    onChangeOf(connection.state, (state) => state.status, scheduler.measureIfDue),
+    foreground.onChange(keepAppAwake),
+    () => background.allowSleep().catch(reportError),
+  );
+
+  return {
+    ...intake,
+    connection,
+    scheduler,
+    fullDay: recorder.fullDay,
+
+    async pair(nearby) {
+      await connection.release();
+      try {
+        await settings.saveDevice({
+          ...(await inspectDevice(radio, nearby)),
+          pairedAt: clock.now(),
+        });
+      } finally {
+        await connection.resume();
+      }
+    },
+
+    measureNow() {
+      // A fresh attempt finds a bracelet sooner than the standing one.
+      const isOffline = connection.state.getState().status === 'offline';
+      if (isOffline) void connection.release().then(connection.resume);
+      return measurer.measure(ON_DEMAND_METRICS, 'manual');
+    },
+  };
+}

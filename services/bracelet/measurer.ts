@@ -1,0 +1,111 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  type MeasuredValue,
+  type Measurement,
+  MEASUREMENT_LIMIT_SECONDS,
+  missingMetrics,
+} from '@/domain/bracelet/measurement';
+import type { Metric } from '@/domain/metrics';
+import type { Source } from '@/domain/reading';
+import { SECOND_MS } from '@/domain/time/durations';
+import { onChangeOf, type Store } from '@/services/async/store';
+import { waitUntil } from '@/services/async/timers';
+import type { ConnectionState } from '@/services/bracelet/connection';
+import type { Clock } from '@/services/ports/clock';
+
+const CONNECT_LIMIT_MS = 20 * SECOND_MS;
+
+type Requester = Exclude<Source, 'continuous'>;
+
+export interface MeasurementRun {
+  state: Store<Measurement>;
+  ended: Promise<Measurement>;
+}
+
+export interface Measurer {
+  measure(metrics: Metric[], requester: Requester): MeasurementRun;
+  /** Offers a live, valid value to the measurements under way. Returns who was waiting for it. */
+  answer(value: MeasuredValue): Requester | undefined;
+}
+
+interface Pending {
+  requester: Requester;
+  deadline: number;
+  state: StoreApi<Measurement>;
+}
+
+export function createMeasurer(clock: Clock, connection: Store<ConnectionState>): Measurer {
+  const underWay = new Set<Pending>();
+
+  // Asked again with each value: a device shows that it speaks frames only by sending one.
+  function unsupportedAmong(metrics: Metric[]): Metric[] {
+    const measurable = connection.getState().conversation?.measurableMetrics() ?? metrics;
+    return metrics.filter((metric) => !measurable.includes(metric));
+  }
+
+  function ask({ state }: Pending): void {
+    const { conversation } = connection.getState();
+    if (!conversation) return;
+    const measurement = state.getState();
+    conversation.requestMeasurement(missingMetrics({ ...measurement, unsupported: [] }));
+    state.setState({ phase: 'measuring', unsupported: unsupportedAmong(measurement.metrics) });
+  }
+
+  async function run(pending: Pending): Promise<Measurement> {
+    const { state, deadline } = pending;
+    underWay.add(pending);
+    const stopAsking = onChangeOf(
+      connection,
+      ({ conversation }) => conversation,
+      () => ask(pending),
+    );
+    ask(pending);
+
+    const wasAsked = await waitUntil(
+      clock,
+      CONNECT_LIMIT_MS,
+      state,
+      ({ phase }) => phase === 'measuring',
+    );
+    if (wasAsked) {
+      const isComplete = (measurement: Measurement): boolean =>
+        missingMetrics(measurement).length === 0;
+      await waitUntil(clock, deadline - clock.now(), state, isComplete);
+    }
+
+    stopAsking();
+    underWay.delete(pending);
+    state.setState({ phase: wasAsked ? 'finished' : 'unreachable' });
+    return state.getState();
+  }
+
+  return {
+    measure(metrics, requester) {
+      const state = createStore<Measurement>(() => ({
+        phase: 'connecting',
+        metrics,
+        values: [],
+        unsupported: [],
+      }));
+      const deadline = clock.now() + MEASUREMENT_LIMIT_SECONDS * SECOND_MS;
+      return { state, ended: run({ requester, deadline, state }) };
+    },
+
+    answer(value) {
+      // Goes by the deadline, since a suspended app's timers fire late.
+      const waiting = [...underWay].filter(({ state, deadline }) => {
+        const unanswered = missingMetrics({ ...state.getState(), unsupported: [] });
+        return clock.now() <= deadline && unanswered.includes(value.metric);
+      });
+      for (const { state } of waiting) {
+        state.setState(({ metrics, values }) => ({
+          values: [...values, value],
+          unsupported: unsupportedAmong(metrics),
+        }));
+      }
+      const requesters = waiting.map(({ requester }) => requester);
+      return requesters.includes('manual') ? 'manual' : requesters[0];
+    },
+  };
+}
