@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { MessageTone } from '@/components/icons/toneIcons';
+import type { MessageTone } from '@/theme/colors';
 
 interface ToastState {
   toast: { text: string; tone: MessageTone } | null;

@@ -4,6 +4,9 @@ import { useColorScheme } from 'react-native';
 export type Tone =
   'main' | 'supporting' | 'quiet' | 'accent' | 'normal' | 'low' | 'high' | 'onFill';
 
+/** Information, success, warning and failure. */
+export type MessageTone = 'accent' | 'normal' | 'low' | 'high';
+
 export interface Colors {
   scheme: 'light' | 'dark';
   page: string;

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Epilogue_400Regular } from '@expo-google-fonts/epilogue/400Regular';
 import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
 import { Onest_500Medium } from '@expo-google-fonts/onest/500Medium';
@@ -5,7 +6,6 @@ import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
 import { Onest_700Bold } from '@expo-google-fonts/onest/700Bold';
 import { Rajdhani_700Bold } from '@expo-google-fonts/rajdhani/700Bold';
 import { Sora_700Bold } from '@expo-google-fonts/sora/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 
 /** For `useFonts`. The icons load with the text so that they never pop in late. */
 export const fonts = {

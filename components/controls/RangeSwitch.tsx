@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { ChoiceProps } from '@/components/controls/choice';
 import { Touchable } from '@/components/controls/Touchable';
 import { AppText } from '@/components/text/AppText';
-import { tint } from '@/theme/blend';
 import { useColors } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
 import { FIXED_TEXT_MAX_SCALE } from '@/theme/typography';
@@ -17,7 +16,7 @@ export function RangeSwitch<Value extends string>({
 }: ChoiceProps<Value>): ReactElement {
   const colors = useColors();
   const track = { backgroundColor: colors.track, borderColor: colors.hairline };
-  const chosen = { ...tint(colors, 'accent'), backgroundColor: colors.card };
+  const chosen = { backgroundColor: colors.card, borderColor: colors.ink.accent };
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, track]}>

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { Icon, type IconName } from '@/components/icons/Icon';
-import { TONE_ICONS, type MessageTone } from '@/components/icons/toneIcons';
+import { TONE_ICONS } from '@/components/icons/toneIcons';
 import { AppText } from '@/components/text/AppText';
 import { tint } from '@/theme/blend';
-import { useColors } from '@/theme/colors';
+import { useColors, type MessageTone } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
 
 interface NoticeProps {

@@ -1,7 +1,5 @@
 import type { IconName } from '@/components/icons/Icon';
-
-/** Information, success, warning and failure. */
-export type MessageTone = 'accent' | 'normal' | 'low' | 'high';
+import type { MessageTone } from '@/theme/colors';
 
 export const TONE_ICONS: Record<MessageTone, IconName> = {
   accent: 'information-circle',

@@ -39,5 +39,5 @@ export function CardDecoration({ wash, watermark }: CardDecorationProps): ReactE
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden', borderRadius: radius.card, pointerEvents: 'none' },
   wash: { height: 64 },
-  watermark: { position: 'absolute', right: -24, bottom: -36, opacity: 0.1 },
+  watermark: { position: 'absolute', right: -20, bottom: -52, opacity: 0.1 },
 });

@@ -11,7 +11,7 @@ const BLUR_INTENSITY = { light: 28, dark: 34 };
 export function Frost({ children, style, ...viewProps }: ViewProps): ReactElement {
   const { scheme, card, hairline } = useColors();
   const isBlurred = Platform.OS !== 'android';
-  const backgroundColor = isBlurred ? withOpacity(card, 0.65) : card;
+  const backgroundColor = isBlurred ? withOpacity(card, 0.85) : card;
 
   return (
     <View style={[{ borderColor: hairline }, style]} {...viewProps}>

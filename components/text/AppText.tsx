@@ -16,6 +16,7 @@ const MAX_SCALE: Partial<Record<TextVariant, number>> = {
   heading: 1.7,
   heroValue: 1.4,
   value: 1.7,
+  button: 1.8,
 };
 
 export function AppText({
