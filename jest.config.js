@@ -33,6 +33,8 @@ function phoneProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  globalSetup: '<rootDir>/tests/support/server/globalSetup.ts',
+  globalTeardown: '<rootDir>/tests/support/server/globalTeardown.ts',
   projects: [
     { ...common, displayName: 'node', testMatch: ['**/*.test.ts'] },
     phoneProject('ios', ['**/*.test.tsx']),

@@ -1,0 +1,3 @@
+export default async function stopMailServers(): Promise<void> {
+  await globalThis.stopMailServers?.();
+}
