@@ -21,6 +21,7 @@ export type Permission = 'granted' | 'denied' | 'unasked';
 
 export interface SimulatedRadio extends Radio {
   add(device: SimulatedDevice): void;
+  hosts(bleId: string): boolean;
   setBluetooth(bluetooth: Bluetooth): void;
   /** As on Android, no listener hears of it. */
   setPermission(permission: Permission): void;
@@ -95,6 +96,7 @@ export function createSimulatedRadio(clock: Clock, nearby: SimulatedDevice[]): S
 
   return {
     add,
+    hosts: (bleId) => devices.some((device) => device.bleId === bleId),
     scan,
     state: async () => state(),
     onStateChange: stateChanges.on,

@@ -1,0 +1,29 @@
+import { chunk } from 'es-toolkit/array';
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { type DevLogin, LOGINS } from '@/dev/logins';
+import { type SeedDocument, seedDocuments } from '@/dev/seed/documents';
+import type { Clock } from '@/services/ports/clock';
+
+const DOCUMENTS_PER_BATCH = 500;
+
+async function write(db: Firestore, documents: SeedDocument[]): Promise<void> {
+  const batch = db.batch();
+  for (const { path, fields } of documents) batch.set(db.doc(path), fields);
+  await batch.commit();
+}
+
+async function createLogin(auth: Auth, login: DevLogin): Promise<void> {
+  const { userId, email, password, isProven } = login;
+  await auth.createUser({ uid: userId, email, password, emailVerified: isProven });
+}
+
+/** Fills empty emulators. */
+export async function seed(auth: Auth, db: Firestore, clock: Clock): Promise<void> {
+  const { records, alerts } = seedDocuments(clock.now(), clock.zone);
+  await Promise.all(chunk(records, DOCUMENTS_PER_BATCH).map((some) => write(db, some)));
+  await Promise.all(Object.values(LOGINS).map((login) => createLogin(auth, login)));
+  // Last, because the function that they trigger looks for the carer.
+  await write(db, alerts);
+}
