@@ -1,5 +1,5 @@
 import notifee, { AndroidStyle, type NotificationAndroid } from '@notifee/react-native';
-import { escape } from 'es-toolkit/string';
+import { escape } from 'es-toolkit/string/escape';
 import { Platform } from 'react-native';
 
 import { createChannels, PRESENTATIONS } from '@/platform/notifee/channels';

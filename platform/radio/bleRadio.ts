@@ -1,4 +1,5 @@
-import { noop, once } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
+import { once } from 'es-toolkit/function/once';
 import { BleManager, State } from 'react-native-ble-plx';
 
 import { Failure } from '@/domain/failure';

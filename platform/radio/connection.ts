@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import { BleError, BleErrorCode, type BleManager, type Device } from 'react-native-ble-plx';
 
 import { SECOND_MS } from '@/domain/time/durations';

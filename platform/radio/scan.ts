@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import { BleErrorCode, type BleManager, ScanMode } from 'react-native-ble-plx';
 
 import { reportError } from '@/platform/reportError';
