@@ -139,5 +139,10 @@ module.exports = defineConfig([
       'import/no-nodejs-modules': 'error',
     },
   },
+  {
+    // The dev entry loads the phone's libraries only on a phone.
+    files: ['dev/index.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   importDirections,
 ]);
