@@ -185,9 +185,12 @@ service cloud.firestore {
         function replaces(data, stored) {
           return data.day == stored.day && (supersedes(data, stored) || isTombstoneOf(data, stored));
         }
+        function mayStore(data, existing) {
+          return existing == null ? isReading(data) : replaces(data, existing.data);
+        }
         allow read: if isOwner(userId) || isCarerOf(userId);
-        allow create: if isOwner(userId) && isReading(request.resource.data);
-        allow update: if isOwner(userId) && replaces(request.resource.data, resource.data);
+        // One rule for both, because a `set` would be tried against each of two.
+        allow create, update: if isOwner(userId) && mayStore(request.resource.data, resource);
       }
 
       match /days/{day} {

@@ -19,8 +19,7 @@ export async function markDeleted(server: Server, caller: Caller | undefined): P
 
 async function deleteTree(root: DocumentReference): Promise<void> {
   const writer = root.firestore.bulkWriter({ throttling: false });
-  await root.firestore.recursiveDelete(root, writer);
-  await writer.close();
+  await root.firestore.recursiveDelete(root, writer).finally(() => writer.close());
 }
 
 /** Each step finds its own work, so a run that was cut short is finished by the next. */

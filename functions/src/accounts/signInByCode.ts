@@ -3,11 +3,12 @@ import { randomBytes } from 'node:crypto';
 import type { EmailedCode } from '@/domain/account/credentials';
 import type { RedeemedCode } from '@/domain/callables';
 import { Failure } from '@/domain/failure';
+import { paths } from '@/domain/paths';
 import type { Caller } from '@/functions/src/accounts/caller';
 import { ifFound } from '@/functions/src/accounts/logins';
 import { deletedMarker, reclaimedMarker } from '@/functions/src/accounts/markers';
 import { spendCode } from '@/functions/src/accounts/signInCodes';
-import { withFormat } from '@/functions/src/documents';
+import { deleteMatches, withFormat } from '@/functions/src/documents';
 import type { Server } from '@/functions/src/server';
 
 const PASSWORD_BYTES = 64;
@@ -20,6 +21,8 @@ async function endOtherAccess({ db, auth }: Server, uid: string): Promise<void> 
   // Replaced by one that nobody knows, because removing a password can remove the address too.
   await auth.updateUser(uid, { password: randomBytes(PASSWORD_BYTES).toString('base64') });
   await auth.revokeRefreshTokens(uid);
+  // An unproven address cannot invite, so any carer was added under an earlier address.
+  await deleteMatches(db.collection(paths.careLinks).where('wearerId', '==', uid));
 }
 
 /** Proves the address, and gives a token for its account, which is created if there is none. */

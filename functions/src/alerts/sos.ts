@@ -18,6 +18,7 @@ import type { Server } from '@/functions/src/server';
 
 // A countdown that lasts this long is on a phone that was suspended or has died.
 const STALLED_AFTER_MS = 30 * SECOND_MS;
+const REREAD_AFTER_MS = 250;
 
 export function receiptRef(db: Firestore, wearerId: string, eventId: string): DocumentReference {
   return db.collection(paths.sosReceipts(wearerId)).doc(eventId);
@@ -74,17 +75,26 @@ function giveAllClearIfTold({ db, now }: Server, event: SosEvent): Promise<void>
   });
 }
 
+/** Gives the event as it stands once its countdown has ended or stalled. */
+async function waitOutCountdown(
+  server: Server,
+  eventRef: DocumentReference,
+): Promise<SosEvent | undefined> {
+  const snapshot = await eventRef.get();
+  const arrivedAt = snapshot.createTime?.toMillis();
+  if (arrivedAt === undefined) return undefined;
+
+  const event = sosEventSchema.parse(snapshot.data());
+  if (!isCountingDown(event) || server.now() - arrivedAt >= STALLED_AFTER_MS) return event;
+  await server.wait(REREAD_AFTER_MS);
+  return waitOutCountdown(server, eventRef);
+}
+
 /** Goes by the event as it now stands, because triggers repeat and come out of order. */
 export async function fanOutSos(server: Server, wearerId: string, eventId: string): Promise<void> {
   const eventRef = server.db.collection(paths.sosEvents(wearerId)).doc(eventId);
-  const snapshot = await eventRef.get();
-  const arrivedAt = snapshot.createTime?.toMillis();
-  if (arrivedAt === undefined) return;
-  const event = sosEventSchema.parse(snapshot.data());
-
-  if (isCountingDown(event)) {
-    await server.wait(Math.max(0, arrivedAt + STALLED_AFTER_MS - server.now()));
-  }
+  const event = await waitOutCountdown(server, eventRef);
+  if (!event) return;
   await raiseUnlessCancelled(server, eventRef);
 
   const isOver = event.state === 'cancelled' || event.okAt !== undefined;
