@@ -39,6 +39,11 @@ service cloud.firestore {
       return value is string && value.size() <= maxLength;
     }
 
+    // The app uses the address until it has a name.
+    function isOwnName(value) {
+      return isText(value, 60) || value == request.auth.token.email;
+    }
+
     function isBetween(value, min, max) {
       return value >= min && value <= max;
     }
@@ -48,13 +53,8 @@ service cloud.firestore {
       return epochMs is int && isBetween(epochMs, 0, 100000000000000);
     }
 
-    function isDay(value) {
-      return value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
-    }
-
-    function isUtcOffset(minutes) {
-      return isBetween(minutes, -1080, 1080);
-    }
+    function isDay(value) { return value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}'); }
+    function isUtcOffset(minutes) { return isBetween(minutes, -1080, 1080); }
 
     function talliedMetrics() { return ['hr', 'spo2', 'bp', 'rr', 'uv', 'mood', 'fatigue']; }
     function dailyMetrics() { return ['steps', 'distance', 'kcal', 'sleep']; }
@@ -88,7 +88,7 @@ service cloud.firestore {
             'lastSyncAt', 'utcOffsetMin', 'quietAfter'])
           && data.userId == userId && data.revision is int
           && data.readings.keys().hasOnly(metrics())
-          && isText(data.displayName, 60) && isBetween(data.get('battery', 0), 0, 100)
+          && isOwnName(data.displayName) && isBetween(data.get('battery', 0), 0, 100)
           && isTime(data.lastSyncAt) && isTime(data.get('quietAfter', 0))
           && isUtcOffset(data.utcOffsetMin);
       }
@@ -104,7 +104,7 @@ service cloud.firestore {
         return hasOnly(data, ['id', 'email', 'displayName', 'createdAt', 'units', 'strideM',
             'sosTemplate', 'followsOnly', 'emailOutOfRange'])
           && data.id == userId && data.email == request.auth.token.email
-          && isText(data.displayName, 60) && isText(data.sosTemplate, 300) && isTime(data.createdAt)
+          && isOwnName(data.displayName) && isText(data.sosTemplate, 300) && isTime(data.createdAt)
           && data.units in ['km', 'miles'] && isBetween(data.strideM, 0.2, 2)
           && data.followsOnly is bool && data.emailOutOfRange is bool;
       }

@@ -2,6 +2,7 @@ import { filterAsync } from 'es-toolkit/array';
 
 import { INTERVALS_MIN } from '@/domain/schedule';
 import { canCreate } from '@/tests/rules/ownerWrites';
+import { someone } from '@/tests/rules/project';
 import type { SampleName } from '@/tests/rules/samples';
 import { NOON } from '@/tests/support/server/records';
 
@@ -167,22 +168,30 @@ describe.each(Object.entries(FIELDS))('a %s', (sampleName, fields) => {
   });
 });
 
+test('an address too long for a name can still stand in for one', async () => {
+  const email = `${'w'.repeat(60)}@example.com`;
+
+  expect(await canCreate('latest', { displayName: email }, { wearer: someone({ email }) })).toBe(
+    true,
+  );
+});
+
 test('a wearer cannot have a second schedule', async () => {
-  expect(await canCreate('schedule', {}, 'second')).toBe(false);
+  expect(await canCreate('schedule', {}, { id: 'second' })).toBe(false);
 });
 
 test.each([
   ['uv', true],
   ['glucose', false],
 ])('limits are filed only under a known metric (%s: %s)', async (metric, isTaken) => {
-  expect(await canCreate('threshold', { metric, low: undefined, high: undefined }, metric)).toBe(
-    isTaken,
-  );
+  expect(
+    await canCreate('threshold', { metric, low: undefined, high: undefined }, { id: metric }),
+  ).toBe(isTaken);
 });
 
 test.each([
   ['2026-06-11', true],
   ['today', false],
 ])('a summary is filed only under a date (%s: %s)', async (id, isTaken) => {
-  expect(await canCreate('summary', { day: id }, id)).toBe(isTaken);
+  expect(await canCreate('summary', { day: id }, { id })).toBe(isTaken);
 });

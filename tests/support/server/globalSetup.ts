@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { type ReceivedMail, startMailServer } from '../../../dev/mailServer';
 import { MAILBOX, SMTP } from './emulators';
+import { type ReceivedMail, startMailServer } from '../../../dev/mailServer';
 
 declare global {
   var stopMailServers: (() => Promise<void>) | undefined;
