@@ -46,12 +46,12 @@ export class Failure extends Error {
   ) {
     super(MESSAGES[reason], { cause });
   }
+
+  static from(error: unknown): Failure {
+    return error instanceof Failure ? error : new Failure('unexpected', error);
+  }
 }
 
 export function isFailure(error: unknown, ...reasons: FailureReason[]): error is Failure {
   return error instanceof Failure && reasons.includes(error.reason);
-}
-
-export function messageOf(error: unknown): string {
-  return error instanceof Failure ? error.message : MESSAGES.unexpected;
 }

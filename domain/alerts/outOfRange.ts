@@ -41,7 +41,13 @@ export function alertFor(reading: Reading, now: number, units: Units): OutOfRang
     read: false,
     createdAt: now,
     readingId: id,
-    ...{ metric, value, value2, status, takenAt, day, utcOffsetMin },
+    metric,
+    value,
+    value2,
+    status,
+    takenAt,
+    day,
+    utcOffsetMin,
   };
   return { ...alert, text: outOfRangeText(alert, units) };
 }

@@ -17,9 +17,18 @@ export interface Measurement {
   unsupported: Metric[];
 }
 
-export function missingMetrics({ metrics, values, unsupported }: Measurement): Metric[] {
-  return metrics.filter(
-    (metric) => !unsupported.includes(metric) && !values.some((value) => value.metric === metric),
+export function newMeasurement(metrics: Metric[]): Measurement {
+  return { phase: 'connecting', metrics, values: [], unsupported: [] };
+}
+
+export function unansweredMetrics({ metrics, values }: Measurement): Metric[] {
+  return metrics.filter((metric) => !values.some((value) => value.metric === metric));
+}
+
+/** Unanswered although the device can measure them. */
+export function missingMetrics(measurement: Measurement): Metric[] {
+  return unansweredMetrics(measurement).filter(
+    (metric) => !measurement.unsupported.includes(metric),
   );
 }
 

@@ -1,8 +1,15 @@
 import { z } from 'zod';
 
-import { isDaily, type Metric, metricSchema } from '@/domain/metrics';
+import { isDaily, type Metric, METRICS, metricSchema } from '@/domain/metrics';
 import { type Reading, readingSchema } from '@/domain/reading';
-import { addTallies, EMPTY_TALLY, type Tally, tallyOf, tallySchema } from '@/domain/readings/tally';
+import {
+  addTallies,
+  EMPTY_TALLY,
+  type Tally,
+  tallyOf,
+  tallySchema,
+  valuesSeen,
+} from '@/domain/readings/tally';
 import { type Day, daySchema } from '@/domain/time/day';
 
 const dailyValueSchema = readingSchema.pick({ value: true, status: true, takenAt: true });
@@ -60,4 +67,8 @@ export function amendSummary(
   for (const { metric } of deleted) delete daily[metric];
 
   return { ...summary, tallies, daily };
+}
+
+export function hasReadings(summary: DaySummary): boolean {
+  return METRICS.some((metric) => valuesSeen(tallyFor(summary, metric).values).length > 0);
 }

@@ -1,7 +1,11 @@
 import type { Units } from '@/domain/account/user';
-import { type Metric, METRIC_FACTS, type MetricValue } from '@/domain/metrics';
+import { isDaily, type Metric, METRIC_FACTS, type MetricValue } from '@/domain/metrics';
+import type { Reading } from '@/domain/reading';
+import { formatDay } from '@/domain/time/day';
+import { describeMoment } from '@/domain/time/wallClock';
 
 export const BP_CAVEAT = 'estimate, not a diagnosis';
+export const DISCLAIMER = 'These readings are a guide and cannot replace a doctor.';
 
 const KM_PER_MILE = 1.609344;
 
@@ -46,4 +50,9 @@ export function formatWithUnit(value: MetricValue, units: Units): string {
 export function describeValue(value: MetricValue, units: Units): string {
   const text = formatWithUnit(value, units);
   return value.metric === 'bp' ? `${text} (${BP_CAVEAT})` : text;
+}
+
+/** `09:00 on 10 Jun` by the wearer's clock, or just the day for a daily total. */
+export function describeWhen({ metric, day, takenAt, utcOffsetMin }: Reading): string {
+  return isDaily(metric) ? formatDay(day, 'EEE d MMM') : describeMoment(takenAt, utcOffsetMin);
 }

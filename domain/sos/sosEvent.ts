@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { DAY_MS } from '@/domain/time/durations';
+
 export const COUNTDOWN_SECONDS = 10;
 
 export const sosEventSchema = z.object({
@@ -35,4 +37,15 @@ export type SosReceipt = z.infer<typeof sosReceiptSchema>;
 
 export function isCountingDown(event: SosEvent): boolean {
   return event.state === 'countdown' && event.raisedAt === undefined;
+}
+
+/** The last SOS raised, if that was within a day and the wearer has not said "I'm OK". */
+export function unresolvedSos(events: SosEvent[], now: number): SosEvent | undefined {
+  const [last] = events
+    .filter(
+      ({ state, deadline, raisedAt = deadline }) =>
+        state !== 'cancelled' && deadline <= now && now - raisedAt < DAY_MS,
+    )
+    .sort((a, b) => b.createdAt - a.createdAt);
+  return last?.okAt === undefined ? last : undefined;
 }

@@ -13,7 +13,8 @@ export interface DayRange {
   last: Day;
 }
 
-export type Span = 'day' | 'week' | 'month';
+export const SPANS = ['day', 'week', 'month'] as const;
+export type Span = (typeof SPANS)[number];
 
 /** A day, a week from Monday or a calendar month. */
 export interface Period extends DayRange {

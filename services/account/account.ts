@@ -1,4 +1,5 @@
 import type { AccountScope } from '@/services/account/accountScope';
+import { openCaughtUp } from '@/services/account/caughtUp';
 import { createFollowing, type Following } from '@/services/account/following';
 import { openSettings, type Settings } from '@/services/account/settings';
 import { openWarnings, type Warnings } from '@/services/account/warnings';
@@ -8,6 +9,7 @@ import {
 } from '@/services/alerts/alertNotifications';
 import { type Inbox, openInbox } from '@/services/alerts/inbox';
 import { openOwnAlerts } from '@/services/alerts/ownAlerts';
+import type { Store } from '@/services/async/store';
 import { type Bracelet, openBracelet } from '@/services/bracelet/bracelet';
 import { openReadings, type Readings } from '@/services/readings/readings';
 import { openSos, type Sos } from '@/services/sos/sos';
@@ -17,6 +19,7 @@ import { combineQueues, type Queue } from '@/services/sync/queue';
 /** Everything that runs for a signed-in user, with or without a screen. */
 export interface Account extends Queue {
   userId: string;
+  isCaughtUp: Store<boolean>;
   settings: Settings;
   readings: Readings;
   bracelet: Bracelet;
@@ -40,7 +43,13 @@ export async function openAccount(scope: AccountScope): Promise<Account> {
   const notifications = await startAlertNotifications(scope, ownAlerts, inbox);
   const sosText = createSosText(scope, settings, readings, ownAlerts);
   const sos = await openSos(scope, settings, ownAlerts, sosText);
-  const bracelet = await openBracelet(scope, { settings, readings, ownAlerts, sos });
+  const isCaughtUp = await openCaughtUp(scope, [
+    settings.state,
+    ownAlerts.state,
+    sos.events,
+    readings.latest,
+  ]);
+  const bracelet = await openBracelet(scope, { settings, readings, ownAlerts, sos, isCaughtUp });
   const warnings = await openWarnings(scope, settings, bracelet);
   const queues = combineQueues(sos, ownAlerts, settings, readings);
 
@@ -71,7 +80,16 @@ export async function openAccount(scope: AccountScope): Promise<Account> {
   void wake();
 
   return {
-    ...{ userId, settings, readings, bracelet, sos, following, inbox, notifications, warnings },
+    userId,
+    isCaughtUp,
+    settings,
+    readings,
+    bracelet,
+    sos,
+    following,
+    inbox,
+    notifications,
+    warnings,
     wake,
     flush,
     unsent: () => bracelet.idle().then(queues.unsent),

@@ -41,7 +41,7 @@ export interface Settings extends Queue {
   saveProfile(change: ProfileChange): Promise<void>;
   saveThresholds(thresholds: ThresholdSetting[]): Promise<void>;
   saveSchedule(schedule: Schedule): Promise<void>;
-  saveContact(details: ContactDetails, id: string | undefined): Promise<void>;
+  saveContact(details: ContactDetails, id?: string): Promise<void>;
   removeContact(id: string): Promise<void>;
   saveDevice(device: Omit<Device, 'id' | 'userId'>): Promise<void>;
   removeDevice(): Promise<void>;

@@ -12,6 +12,7 @@ import type { Settings } from '@/services/account/settings';
 import { createSignal, type Signal } from '@/services/async/signal';
 import { openSyncedCollection, type SyncedCollection } from '@/services/sync/syncedCollection';
 
+const ALERTS_KEPT_ON_PHONE = 100;
 const SCHEDULE_FAIL_GAP_MS = 6 * HOUR_MS;
 
 /** The Alerts that a wearer's phone raises about them. None needs the network. */
@@ -31,7 +32,7 @@ export async function openOwnAlerts(scope: AccountScope, settings: Settings): Pr
     path: paths.alerts(userId),
     schema: alertSchema,
     idOf: (alert) => alert.id,
-    feed: backend.feeds.ownAlerts(userId),
+    feed: backend.feeds.ownAlerts(userId, ALERTS_KEPT_ON_PHONE),
     isCreateOnly: true,
   });
   const unreadAboutSelf = { userId, aboutUserId: userId, read: false };

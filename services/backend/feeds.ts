@@ -24,8 +24,6 @@ import { createParseDocuments } from '@/services/backend/parseDocuments';
 import type { BackendServices } from '@/services/backend/request';
 
 const RELISTEN_MS = 30 * SECOND_MS;
-const OWN_ALERTS_KEPT = 100;
-const SOS_EVENTS_KEPT = 100;
 
 /**
  * A live list of documents. `onItems` gets only what the server has confirmed, so an empty
@@ -40,8 +38,8 @@ export interface Feeds {
   latest(wearerId: string): Feed<Latest>;
   newestAlerts(userId: string, count: number): Feed<Alert>;
   unreadAlerts(userId: string): Feed<Alert>;
-  ownAlerts(userId: string): Feed<Alert>;
-  sosEvents(userId: string): Feed<SosEvent>;
+  ownAlerts(userId: string, count: number): Feed<Alert>;
+  sosEvents(userId: string, count: number): Feed<SosEvent>;
   linksOfWearer(wearerId: string): Feed<CareLink>;
   linksOfCarer(carerEmail: string): Feed<CareLink>;
 }
@@ -102,9 +100,9 @@ export function createFeeds(db: Firestore, { clock, reportError }: BackendServic
     latest: (wearerId) => documentFeed(latestSchema, paths.latest, wearerId),
     newestAlerts: alertFeed,
     unreadAlerts: (userId) => alertFeed(userId, MAX_UNREAD_COUNTED, where('read', '==', false)),
-    ownAlerts: (userId) => alertFeed(userId, OWN_ALERTS_KEPT, where('aboutUserId', '==', userId)),
-    sosEvents: (userId) =>
-      queryFeed(sosEventSchema, paths.sosEvents(userId), newestFirst, limit(SOS_EVENTS_KEPT)),
+    ownAlerts: (userId, count) => alertFeed(userId, count, where('aboutUserId', '==', userId)),
+    sosEvents: (userId, count) =>
+      queryFeed(sosEventSchema, paths.sosEvents(userId), newestFirst, limit(count)),
     linksOfWearer: (wearerId) => openLinks('wearerId', wearerId),
     linksOfCarer: (carerEmail) => openLinks('carerEmail', carerEmail),
   };

@@ -1,4 +1,5 @@
-import { ON_DEMAND_METRICS } from '@/domain/metrics';
+import type { Measurement } from '@/domain/bracelet/measurement';
+import type { Metric } from '@/domain/metrics';
 import type { Day } from '@/domain/time/day';
 import type { AccountScope } from '@/services/account/accountScope';
 import type { Settings } from '@/services/account/settings';
@@ -8,7 +9,7 @@ import { openBatteryWatch } from '@/services/bracelet/battery';
 import { type Connection, createConnection } from '@/services/bracelet/connection';
 import { inspectDevice } from '@/services/bracelet/inspectDevice';
 import { type Intake, openIntake } from '@/services/bracelet/intake';
-import { createMeasurer, type MeasurementRun } from '@/services/bracelet/measurer';
+import { createMeasurer } from '@/services/bracelet/measurer';
 import type { NearbyDevice } from '@/services/bracelet/scan';
 import { openScheduler, type Scheduler } from '@/services/bracelet/scheduler';
 import type { Readings } from '@/services/readings/readings';
@@ -19,8 +20,8 @@ export interface Bracelet extends Omit<Intake, 'createReceiver'> {
   connection: Connection;
   scheduler: Scheduler;
   fullDay: Store<Day | undefined>;
-  pair(device: NearbyDevice): Promise<void>;
-  measureNow(): MeasurementRun;
+  pair(device: Pick<NearbyDevice, 'bleId' | 'name'>): Promise<void>;
+  measureNow(metrics: Metric[], onProgress?: (measurement: Measurement) => void): void;
 }
 
 interface Parts {
@@ -28,11 +29,12 @@ interface Parts {
   readings: Readings;
   ownAlerts: OwnAlerts;
   sos: Sos;
+  isCaughtUp: Store<boolean>;
 }
 
 export async function openBracelet(
   scope: AccountScope,
-  { settings, readings, ownAlerts, sos }: Parts,
+  { settings, readings, ownAlerts, sos, isCaughtUp }: Parts,
 ): Promise<Bracelet> {
   const { clock, radio, foreground, background, reportError } = scope;
   const recorder = createRecorder(scope, settings, readings, ownAlerts);
@@ -47,13 +49,8 @@ export async function openBracelet(
   const measurer = createMeasurer(clock, connection.state);
   const scheduler = await openScheduler(scope, settings, measurer, ownAlerts);
 
-  // After a fresh sign-in the bracelet sends its history again. Until the server has
-  // been heard, old presses would raise a false SOS and counters would start over.
   function bleIdToConnect(): string | undefined {
-    const isCaughtUp =
-      [settings.state, ownAlerts.state, sos.events].every((store) => store.getState().isLoaded) &&
-      readings.latest.getState().revision !== undefined;
-    return isCaughtUp ? settings.state.getState().device?.bleId : undefined;
+    return isCaughtUp.getState() ? settings.state.getState().device?.bleId : undefined;
   }
 
   // Android lets the service start only from the front, and only with Bluetooth permitted.
@@ -64,9 +61,9 @@ export async function openBracelet(
     else if (foreground.isInFront()) background.stayAwake().catch(reportError);
   }
 
-  const awaited: Store<unknown>[] = [settings.state, ownAlerts.state, sos.events, readings.latest];
   scope.onClose(
-    ...awaited.map((store) => onChangeOf(store, bleIdToConnect, connection.refresh)),
+    onChangeOf(settings.state, bleIdToConnect, connection.refresh),
+    isCaughtUp.subscribe(connection.refresh),
     onChangeOf(connection.state, (state) => state.radio, keepAppAwake),
     onChangeOf(connection.state, (state) => state.status, scheduler.measureIfDue),
     foreground.onChange(keepAppAwake),
@@ -91,11 +88,11 @@ export async function openBracelet(
       }
     },
 
-    measureNow() {
+    measureNow(metrics, onProgress) {
       // A fresh attempt finds a bracelet sooner than the standing one.
       const isOffline = connection.state.getState().status === 'offline';
       if (isOffline) void connection.release().then(connection.resume);
-      return measurer.measure(ON_DEMAND_METRICS, 'manual');
+      void measurer.measure(metrics, 'manual', onProgress);
     },
   };
 }

@@ -17,7 +17,7 @@ async function readFirmware(link: Link): Promise<string | undefined> {
 /** Connects just long enough to learn whether the device is supported, and its firmware. */
 export async function inspectDevice(
   radio: Radio,
-  { bleId, name }: NearbyDevice,
+  { bleId, name }: Pick<NearbyDevice, 'bleId' | 'name'>,
 ): Promise<Pick<Device, 'bleId' | 'name' | 'firmware'>> {
   const { signal } = new AbortController();
   const link = await radio.connect(bleId, { wait: 'briefly', signal }).catch((error: unknown) => {

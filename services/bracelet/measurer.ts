@@ -5,6 +5,8 @@ import {
   type Measurement,
   MEASUREMENT_LIMIT_SECONDS,
   missingMetrics,
+  newMeasurement,
+  unansweredMetrics,
 } from '@/domain/bracelet/measurement';
 import type { Metric } from '@/domain/metrics';
 import type { Source } from '@/domain/reading';
@@ -18,13 +20,12 @@ const CONNECT_LIMIT_MS = 20 * SECOND_MS;
 
 type Requester = Exclude<Source, 'continuous'>;
 
-export interface MeasurementRun {
-  state: Store<Measurement>;
-  ended: Promise<Measurement>;
-}
-
 export interface Measurer {
-  measure(metrics: Metric[], requester: Requester): MeasurementRun;
+  measure(
+    metrics: Metric[],
+    requester: Requester,
+    onProgress?: (measurement: Measurement) => void,
+  ): Promise<Measurement>;
   /** Offers a live, valid value to the measurements under way. Returns who was waiting for it. */
   answer(value: MeasuredValue): Requester | undefined;
 }
@@ -48,7 +49,7 @@ export function createMeasurer(clock: Clock, connection: Store<ConnectionState>)
     const { conversation } = connection.getState();
     if (!conversation) return;
     const measurement = state.getState();
-    conversation.requestMeasurement(missingMetrics({ ...measurement, unsupported: [] }));
+    conversation.requestMeasurement(unansweredMetrics(measurement));
     state.setState({ phase: 'measuring', unsupported: unsupportedAmong(measurement.metrics) });
   }
 
@@ -81,23 +82,20 @@ export function createMeasurer(clock: Clock, connection: Store<ConnectionState>)
   }
 
   return {
-    measure(metrics, requester) {
-      const state = createStore<Measurement>(() => ({
-        phase: 'connecting',
-        metrics,
-        values: [],
-        unsupported: [],
-      }));
+    measure(metrics, requester, onProgress) {
+      const state = createStore(() => newMeasurement(metrics));
       const deadline = clock.now() + MEASUREMENT_LIMIT_SECONDS * SECOND_MS;
-      return { state, ended: run({ requester, deadline, state }) };
+      state.subscribe((measurement) => onProgress?.(measurement));
+      onProgress?.(state.getState());
+      return run({ requester, deadline, state });
     },
 
     answer(value) {
       // Goes by the deadline, since a suspended app's timers fire late.
-      const waiting = [...underWay].filter(({ state, deadline }) => {
-        const unanswered = missingMetrics({ ...state.getState(), unsupported: [] });
-        return clock.now() <= deadline && unanswered.includes(value.metric);
-      });
+      const waiting = [...underWay].filter(
+        ({ state, deadline }) =>
+          clock.now() <= deadline && unansweredMetrics(state.getState()).includes(value.metric),
+      );
       for (const { state } of waiting) {
         state.setState(({ metrics, values }) => ({
           values: [...values, value],

@@ -32,8 +32,8 @@ export async function openScheduler(
   let isClosed = false;
 
   function next(now: number): number | undefined {
-    const { schedule, device, isLoaded } = settings.state.getState();
-    if (!device || !isLoaded || isClosed) return undefined;
+    const { schedule, device } = settings.state.getState();
+    if (!device || isClosed) return undefined;
     return nextRunAt(
       schedule,
       Math.max(lastRunAt.getState() ?? 0, device.pairedAt),
@@ -47,7 +47,7 @@ export async function openScheduler(
     if (next(now) !== now) return;
 
     const { schedule, preferences } = settings.state.getState();
-    const measurement = await measurer.measure(schedule.metrics, 'scheduled').ended;
+    const measurement = await measurer.measure(schedule.metrics, 'scheduled');
     if (isClosed) return;
     if (measurement.phase === 'unreachable') return alerts.raiseScheduleFail();
 

@@ -16,6 +16,7 @@ import { type ReadingSync, startReadingSync } from '@/services/sync/readingSync'
 /** The wearer's own readings. Nothing here waits on the network except `flush`. */
 export interface Readings extends Queue, ReadingSync {
   latest: Store<OwnLatest>;
+  daysWithReadings(): Day[];
   storedDays(days: Day[]): Promise<StoredDay[]>;
   onDayChange: Signal<Day>['on'];
   add(readings: Reading[]): Promise<void>;
@@ -47,6 +48,7 @@ export async function openReadings(scope: AccountScope, settings: Settings): Pro
     ...startReadingSync(scope, settings, days, latest),
     unsent: days.unsent,
     latest: latest.state,
+    daysWithReadings: days.daysWithReadings,
     storedDays: (wanted) => Promise.all(wanted.map(days.read)),
     onDayChange: days.onChange,
     async add(readings) {

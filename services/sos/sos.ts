@@ -24,12 +24,16 @@ import type { SosText } from '@/services/sos/sosText';
 import type { Queue } from '@/services/sync/queue';
 import { type CollectionState, openSyncedCollection } from '@/services/sync/syncedCollection';
 
+const EVENTS_KEPT_ON_PHONE = 100;
+
 export interface Sos extends Queue {
   events: Store<CollectionState<SosEvent>>;
   /** The event that covers the screen. */
   shownId: Store<string | undefined>;
   text: SosText;
-  show(eventId: string | undefined): void;
+  show(eventId: string): void;
+  /** A running countdown stays: only Cancel ends it. */
+  hide(): void;
   startManually(): void;
   onBraceletPress(frame: BraceletFrame): void;
   /** Catches up with the clock after the app was asleep. */
@@ -52,7 +56,7 @@ export async function openSos(
     path: paths.sosEvents(userId),
     schema: sosEventSchema,
     idOf: (event) => event.id,
-    feed: backend.feeds.sosEvents(userId),
+    feed: backend.feeds.sosEvents(userId, EVENTS_KEPT_ON_PHONE),
   });
   const shownId = createStore(() => unfinished()?.id);
   const advance = createCountdown(scope, {
@@ -144,13 +148,16 @@ export async function openSos(
     advance,
     onBraceletPress,
     show: (eventId) => shownId.setState(unfinished()?.id ?? eventId),
+    hide: () => shownId.setState(unfinished()?.id),
     startManually: () => start({ cause: 'manual', pressTs: [] }),
     sayOk: (eventId) => amend(eventId, { okAt: clock.now() }),
     async cancel() {
       const event = unfinished();
-      if (event) await amend(event.id, { state: 'cancelled' });
-      shownId.setState((id) => (id === event?.id ? undefined : id));
+      if (!event) return;
+      const saved = amend(event.id, { state: 'cancelled' });
+      shownId.setState(undefined);
       advance();
+      await saved;
     },
   };
 }

@@ -1,0 +1,155 @@
+import type { Tip } from '@/domain/insights/tips';
+
+/** Lifestyle advice, never a diagnosis. The most pressing come first. */
+export const TIPS: Tip[] = [
+  {
+    id: 'oxygen-low',
+    metric: 'spo2',
+    condition: 'low',
+    text: 'Warm your hands, sit upright and measure again. If it stays low or you feel short of breath, get medical help.',
+  },
+  {
+    id: 'heart-high',
+    metric: 'hr',
+    condition: 'high',
+    text: 'Sit down for five minutes, have some water and measure again. If you feel unwell, get medical help.',
+  },
+  {
+    id: 'heart-low',
+    metric: 'hr',
+    condition: 'low',
+    text: 'Get up slowly, and measure again once you have moved about. If you feel dizzy or faint, get medical help.',
+  },
+  {
+    id: 'pressure-high',
+    metric: 'bp',
+    condition: 'high',
+    text: 'Rest with your feet flat, then measure again. Less salt and a daily walk help over time. Tell your doctor if it keeps happening.',
+  },
+  {
+    id: 'pressure-low',
+    metric: 'bp',
+    condition: 'low',
+    text: 'Drink a glass of water and take your time standing up. Tell your doctor if you often feel light-headed.',
+  },
+  {
+    id: 'breathing-high',
+    metric: 'rr',
+    condition: 'high',
+    text: 'Pause and breathe in through your nose, then slowly out through your mouth. If breathing stays hard, get medical help.',
+  },
+  {
+    id: 'breathing-low',
+    metric: 'rr',
+    condition: 'low',
+    text: 'Sit up, take a few easy breaths and measure again. If you feel unusually drowsy, get medical help.',
+  },
+  {
+    id: 'sun-very-strong',
+    metric: 'uv',
+    condition: 'from 8',
+    text: 'The sun is very strong. Stay in the shade around midday and keep water with you.',
+  },
+  {
+    id: 'sun-strong',
+    metric: 'uv',
+    condition: 'from 3',
+    text: 'The sun is strong enough to burn. A hat and sunscreen are worth it today.',
+  },
+  {
+    id: 'very-tired',
+    metric: 'fatigue',
+    condition: 'from 70',
+    text: 'Go gently today. Do one thing at a time, and plan an early night.',
+  },
+  {
+    id: 'sleep-poor',
+    metric: 'sleep',
+    condition: 'below 60',
+    text: 'Some morning daylight, and no tea or coffee after lunch, can make tonight easier.',
+  },
+  {
+    id: 'mood-low',
+    metric: 'mood',
+    condition: 'below 40',
+    text: 'A chat with someone you like, or ten minutes outdoors, can lift a heavy day.',
+  },
+  {
+    id: 'a-little-tired',
+    metric: 'fatigue',
+    condition: 'from 45',
+    text: 'A rest of about twenty minutes early in the afternoon refreshes without spoiling the night.',
+  },
+  {
+    id: 'sleep-fair',
+    metric: 'sleep',
+    condition: 'below 80',
+    text: 'Going to bed and getting up at the same times each day helps sleep settle.',
+  },
+  {
+    id: 'steps-few',
+    metric: 'steps',
+    condition: 'below 3000',
+    text: 'If you feel up to it, a ten-minute stroll after a meal is an easy way to add steps.',
+  },
+  {
+    id: 'steps-many',
+    metric: 'steps',
+    condition: 'from 7000',
+    text: 'You have been on your feet a lot. A gentle stretch this evening will do your legs good.',
+  },
+  {
+    id: 'distance-long',
+    metric: 'distance',
+    condition: 'from 5',
+    text: 'That is a good distance. Comfortable shoes and a short sit-down now and then keep it enjoyable.',
+  },
+  {
+    id: 'calories-many',
+    metric: 'kcal',
+    condition: 'from 400',
+    text: 'An active day needs fuel. Eat regular meals and drink a little more than usual.',
+  },
+  {
+    id: 'mood-good',
+    metric: 'mood',
+    condition: 'from 70',
+    text: 'You seem to be in good spirits. It could be a fine day to call or visit someone.',
+  },
+  {
+    id: 'sleep-good',
+    metric: 'sleep',
+    condition: 'from 80',
+    text: 'You slept well. Whatever you did yesterday evening is worth doing again.',
+  },
+  {
+    id: 'steps-steady',
+    metric: 'steps',
+    condition: 'from 3000',
+    text: 'You are moving well. Standing up for a few minutes each hour keeps it going.',
+  },
+  {
+    id: 'rested',
+    metric: 'fatigue',
+    condition: 'below 45',
+    text: 'You seem well rested. This is a good time for a walk or a job you have put off.',
+  },
+  {
+    id: 'calories-few',
+    metric: 'kcal',
+    condition: 'below 100',
+    text: 'Light jobs count as exercise too: tidying, gardening or a trip to the shops.',
+  },
+  {
+    id: 'heart-normal',
+    metric: 'hr',
+    condition: 'normal',
+    text: 'Regular, gentle exercise is one of the kindest things you can do for your heart.',
+  },
+  {
+    id: 'pressure-normal',
+    metric: 'bp',
+    condition: 'normal',
+    text: 'Measuring at the same time each day, seated and relaxed, makes your trend easier to read.',
+  },
+];

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import type { AccountScope } from '@/services/account/accountScope';
+import type { Store } from '@/services/async/store';
+
+/**
+ * Whether this phone has had the account's data from the server since signing in. The bracelet
+ * waits for that, or its history would repeat old alarms and start the counters over.
+ * It is stored by itself, so that losing one value later does not hold up all the rest.
+ */
+export async function openCaughtUp(
+  { local, onClose }: AccountScope,
+  sources: Store<{ isLoaded: boolean }>[],
+): Promise<Store<boolean>> {
+  const isCaughtUp = await local.open('caughtUp', z.boolean(), false);
+
+  function check(): void {
+    const areAllLoaded = sources.every((source) => source.getState().isLoaded);
+    if (areAllLoaded && !isCaughtUp.getState()) void isCaughtUp.set(true);
+  }
+
+  onClose(...sources.map((source) => source.subscribe(check)));
+  check();
+  return isCaughtUp;
+}
