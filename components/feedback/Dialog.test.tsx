@@ -3,16 +3,19 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Dialog, DialogsHiddenContext } from '@/components/feedback/Dialog';
 import { ToastOutlet } from '@/components/feedback/ToastOutlet';
 import { AppText } from '@/components/text/AppText';
+import { HapticsContext } from '@/hooks/useHaptics';
 import { showToast } from '@/stores/toast';
 
 function OpenDialog({ isSosShowing = false }) {
   return (
-    <DialogsHiddenContext value={isSosShowing}>
-      <ToastOutlet />
-      <Dialog visible title="Add contact" onClose={jest.fn()}>
-        <AppText>Name</AppText>
-      </Dialog>
-    </DialogsHiddenContext>
+    <HapticsContext value={jest.fn()}>
+      <DialogsHiddenContext value={isSosShowing}>
+        <ToastOutlet />
+        <Dialog visible title="Add contact" onClose={jest.fn()}>
+          <AppText>Name</AppText>
+        </Dialog>
+      </DialogsHiddenContext>
+    </HapticsContext>
   );
 }
 

@@ -9,6 +9,14 @@ const BADGES: Record<Status, ChipProps> = {
   high: { label: 'High', icon: 'arrow-up-circle' },
 };
 
-export function StatusBadge({ status }: { status: Status }): ReactElement {
+/** An old value's badge is grey, so that it does not pass for how the wearer is now. */
+export function StatusBadge({
+  status,
+  isOld = false,
+}: {
+  status: Status;
+  isOld?: boolean;
+}): ReactElement {
+  if (isOld) return <Chip tone="quiet" icon="time-outline" label={`Was ${status}`} />;
   return <Chip {...BADGES[status]} tone={status} />;
 }

@@ -10,17 +10,21 @@ interface FormFieldProps<Values extends FieldValues, Parsed> extends Omit<
   control: Control<Values, unknown, Parsed>;
   /** The form holds this value as the text that was typed. */
   name: FieldPath<Values>;
+  /** Another field whose error a change to this one can mend. */
+  checkedWith?: FieldPath<Values>;
 }
 
 export function FormField<Values extends FieldValues, Parsed>({
   control,
   name,
+  checkedWith,
   ...fieldProps
 }: FormFieldProps<Values, Parsed>): ReactElement {
   return (
     <Controller
       control={control}
       name={name}
+      rules={{ deps: checkedWith }}
       render={({ field, fieldState }) => (
         <Field
           {...fieldProps}
