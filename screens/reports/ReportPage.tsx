@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/controls/Button';
+import { PeriodStepper } from '@/components/controls/PeriodStepper';
+import { RangeSwitch } from '@/components/controls/RangeSwitch';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ErrorText } from '@/components/feedback/ErrorText';
+import { Loading } from '@/components/feedback/Loading';
+import { Card } from '@/components/layout/Card';
+import { ListPage } from '@/components/layout/ListPage';
+import { Disclaimer } from '@/components/text/Disclaimer';
+import { Stats } from '@/components/text/Stats';
+import { REPORT_NAMES, reportOf } from '@/domain/insights/report';
+import { SPANS } from '@/domain/time/period';
+import { usePeriod } from '@/hooks/readings/usePeriod';
+import { useShareReport } from '@/hooks/readings/useShareReport';
+import { useSummaries } from '@/hooks/readings/useSummaries';
+import { useWearerName } from '@/hooks/readings/useWearer';
+import { ReportCard } from '@/screens/reports/ReportCard';
+import { Loaded, OfflineNotice } from '@/screens/status/Loaded';
+
+const KINDS = SPANS.map((span) => ({ value: span, label: REPORT_NAMES[span] }));
+
+export function ReportPage({
+  wearerId,
+  header,
+}: {
+  wearerId: string;
+  header: ReactElement;
+}): ReactElement {
+  const wearerName = useWearerName(wearerId);
+  const { period, setSpan, stepper } = usePeriod(wearerId, 'week');
+  const loaded = useSummaries(wearerId, period);
+  const share = useShareReport();
+
+  const summaries = loaded.status === 'ready' ? loaded.data : [];
+  const server = loaded.status === 'ready' ? loaded.server : undefined;
+  const { figures, outOfRange, readingCount } = reportOf(summaries);
+
+  const totals = (
+    <>
+      <Stats
+        items={[
+          { label: 'Readings', value: readingCount.toLocaleString('en-GB') },
+          { label: 'Out of range', value: outOfRange.toLocaleString('en-GB') },
+        ]}
+      />
+      {server === 'awaited' ? (
+        <Loading label="Checking for more readings" />
+      ) : (
+        <Button
+          icon="share-outline"
+          label="Share report"
+          busy={share.isBusy}
+          onPress={() =>
+            share.run({ wearerName, period, summaries, mayLackData: server === 'unreachable' })
+          }
+        />
+      )}
+      <ErrorText text={share.failure?.message} />
+    </>
+  );
+
+  return (
+    <ListPage
+      header={header}
+      pinned={<RangeSwitch label="Report" options={KINDS} value={period.span} onChange={setSpan} />}
+      ListHeaderComponent={
+        <>
+          <OfflineNotice of={[loaded]} />
+          <Card wash="accent">
+            <PeriodStepper {...stepper} />
+            <Loaded from={loaded}>
+              {() =>
+                readingCount > 0 ? (
+                  totals
+                ) : (
+                  <EmptyState
+                    icon="document-text-outline"
+                    title="No readings in this period"
+                    text="The arrows lead to other periods."
+                  />
+                )
+              }
+            </Loaded>
+          </Card>
+        </>
+      }
+      data={figures}
+      keyExtractor={({ metric }) => metric}
+      renderItem={({ item }) => (
+        <ReportCard wearerId={wearerId} figures={item} period={period} summaries={summaries} />
+      )}
+      ListFooterComponent={<Disclaimer />}
+    />
+  );
+}

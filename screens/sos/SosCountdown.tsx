@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ScoreRing } from '@/components/charts/ScoreRing';
+import { Button } from '@/components/controls/Button';
+import { useAnnouncement } from '@/components/feedback/useAnnouncement';
+import { Card } from '@/components/layout/Card';
+import { FooterBar } from '@/components/layout/FooterBar';
+import { Page } from '@/components/layout/Page';
+import { AppText } from '@/components/text/AppText';
+import { ShadedText } from '@/components/text/ShadedText';
+import { countOf } from '@/domain/countOf';
+import { COUNTDOWN_SECONDS, type SosEvent } from '@/domain/sos/sosEvent';
+import { SECOND_MS } from '@/domain/time/durations';
+import { useClock } from '@/hooks/useClock';
+import { useSos } from '@/hooks/useSos';
+
+const CAUSES: Record<SosEvent['cause'], string> = {
+  manual: 'You pressed SOS.',
+  bracelet: 'SOS was pressed on your bracelet.',
+  threshold: 'A reading was outside your limits.',
+};
+
+export function SosCountdown({ event }: { event: SosEvent }): ReactElement {
+  const { cancel } = useSos();
+  const secondsLeft = useClock(
+    (now) => Math.max(0, Math.ceil((event.deadline - now) / SECOND_MS)),
+    SECOND_MS / 4,
+  );
+  useAnnouncement(`Calling for help in ${COUNTDOWN_SECONDS} seconds. Cancel is at the bottom.`);
+
+  return (
+    <Page
+      centered
+      footer={
+        <FooterBar>
+          <Button icon="close" label="Cancel" onPress={cancel} style={styles.cancel} />
+        </FooterBar>
+      }
+    >
+      <Card wash="high">
+        <ShadedText centered variant="title" tone="high">
+          Calling for help
+        </ShadedText>
+        <ScoreRing
+          tone="high"
+          size={200}
+          value={secondsLeft}
+          max={COUNTDOWN_SECONDS}
+          summary={`${countOf(secondsLeft, 'second')} left`}
+        />
+        <AppText centered>
+          {CAUSES[event.cause]} At zero, Wristward alerts your carers and opens a text to your
+          contacts.
+        </AppText>
+      </Card>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  cancel: { minHeight: 88 },
+});
