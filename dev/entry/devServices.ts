@@ -7,10 +7,9 @@ import type { Host } from '@/dev/entry/host';
 import { createDevControls, type DevControls } from '@/dev/panel/controls';
 import { createLog } from '@/dev/panel/log';
 import { withDevPhoneId } from '@/dev/phoneId';
-import { DEV_PROJECT_ID } from '@/dev/project';
+import { DEV_PROJECT_ID, DEV_SERVER } from '@/dev/project';
 import { createFakePushGateway } from '@/dev/standIns/pushGateway';
 import { ON_DEMAND_METRICS } from '@/domain/metrics';
-import firebaseJson from '@/firebase.json';
 import { systemClock } from '@/platform/systemClock';
 import { createListenerPushGateway } from '@/services/alerts/listenerPushGateway';
 import { type Backend, createBackend } from '@/services/backend/backend';
@@ -21,19 +20,13 @@ import type { Services } from '@/services/ports/services';
 const TIME_PER_METRIC_MS = 1200;
 
 function openEmulatedBackend(host: Host, services: BackendServices): Backend {
-  const { auth, firestore, functions } = firebaseJson.emulators;
   const clients = openFirebase({
     appName: DEV_PROJECT_ID,
     options: { projectId: DEV_PROJECT_ID, apiKey: 'any-key' },
     persistence: host.persistence,
     forceLongPolling: false,
   });
-  connectToEmulators(clients, {
-    host: host.emulatorHost,
-    authPort: auth.port,
-    firestorePort: firestore.port,
-    functionsPort: functions.port,
-  });
+  connectToEmulators(clients, { ...DEV_SERVER, host: host.emulatorHost });
   cutStreamsWhileOffline(clients, services.network);
   return createBackend(clients, services);
 }
