@@ -1,0 +1,45 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const NodeXmlHttpRequest = require('xhr2');
+
+// After a transport error the Firebase SDK probes an outside address.
+function isLoopback(url) {
+  return URL.canParse(url) && new URL(url).hostname === '127.0.0.1';
+}
+
+function loopbackFetch(url, options) {
+  return isLoopback(url) ? fetch(url, options) : Promise.reject(new TypeError(`Refused: ${url}`));
+}
+
+class LoopbackXmlHttpRequest extends NodeXmlHttpRequest {
+  open(method, url, ...rest) {
+    if (!isLoopback(url)) throw new Error(`Refused: ${url}`);
+    super.open(method, url, ...rest);
+  }
+
+  // The SDK gives its GET requests an empty body, about which xhr2 would warn.
+  send(body) {
+    super.send(body || null);
+  }
+}
+
+/** React Native's test environment, with a real network that reaches only the emulators. */
+module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.loopbackFetch = loopbackFetch;
+    this.global.XMLHttpRequest = LoopbackXmlHttpRequest;
+
+    // The SDK and the query cache leave long timers behind, which would keep Jest from exiting.
+    this.timers = [];
+    this.global.setTimeout = (...args) => {
+      const timer = setTimeout(...args);
+      this.timers.push(timer);
+      return timer;
+    };
+  }
+
+  async teardown() {
+    this.timers.forEach(clearTimeout);
+    await super.teardown();
+  }
+};
