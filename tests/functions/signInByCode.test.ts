@@ -64,6 +64,16 @@ test('an unproven account loses its password when its address signs in from else
   await expect(idTokenByPassword(account)).rejects.toThrow('INVALID_PASSWORD');
 });
 
+// The Auth emulator goes on honouring a revoked refresh token, so only the request can be checked.
+test('the earlier registrant’s sessions are revoked', async () => {
+  const { id, email } = await createLogin({ isProven: false });
+  const revokeSessions = jest.spyOn(server.auth, 'revokeRefreshTokens');
+
+  await signIn(email);
+
+  expect(revokeSessions).toHaveBeenCalledWith(id);
+});
+
 test('being signed in to some other account does not save the password', async () => {
   const { email } = await createLogin({ isProven: false });
 
