@@ -5,6 +5,9 @@ export const DEV_PROJECT_ID = 'demo-wristward';
 
 export const METRO_PORT = 8081;
 
+/** The functions find it through functions/.env.demo-wristward. */
+export const SMTP_PORT = 1025;
+
 const { auth, firestore, functions } = firebaseJson.emulators;
 
 export const DEV_SERVER = {

@@ -1,7 +1,5 @@
 import { startMailServer } from '@/dev/mailServer';
-
-// The functions find it through functions/.env.demo-wristward.
-const SMTP_PORT = 1025;
+import { SMTP_PORT } from '@/dev/project';
 
 void startMailServer({
   port: SMTP_PORT,

@@ -8,10 +8,14 @@ import type { Clock } from '@/services/ports/clock';
 
 const DOCUMENTS_PER_BATCH = 500;
 
-async function write(db: Firestore, documents: SeedDocument[]): Promise<void> {
+async function writeBatch(db: Firestore, documents: SeedDocument[]): Promise<void> {
   const batch = db.batch();
   for (const { path, fields } of documents) batch.set(db.doc(path), fields);
   await batch.commit();
+}
+
+export async function writeDocuments(db: Firestore, documents: SeedDocument[]): Promise<void> {
+  await Promise.all(chunk(documents, DOCUMENTS_PER_BATCH).map((some) => writeBatch(db, some)));
 }
 
 async function createLogin(auth: Auth, login: DevLogin): Promise<void> {
@@ -22,8 +26,8 @@ async function createLogin(auth: Auth, login: DevLogin): Promise<void> {
 /** Fills empty emulators. */
 export async function seed(auth: Auth, db: Firestore, clock: Clock): Promise<void> {
   const { records, alerts } = seedDocuments(clock.now(), clock.zone);
-  await Promise.all(chunk(records, DOCUMENTS_PER_BATCH).map((some) => write(db, some)));
+  await writeDocuments(db, records);
   await Promise.all(Object.values(LOGINS).map((login) => createLogin(auth, login)));
   // Last, because the function that they trigger looks for the carer.
-  await write(db, alerts);
+  await writeDocuments(db, alerts);
 }
