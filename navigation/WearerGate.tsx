@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 
-import { Loading } from '@/components/feedback/Loading';
-import { Card } from '@/components/layout/Card';
+import { LoadingCard } from '@/components/feedback/LoadingCard';
 import { PushedHeader } from '@/components/layout/Header';
 import { Page } from '@/components/layout/Page';
 import { Failure } from '@/domain/failure';
@@ -34,11 +33,7 @@ export function WearerGate({
   if (isAllowed) return children;
   return (
     <Page header={<PushedHeader title="WeCare" onBack={navigation.goBack} />}>
-      {!hasEnded && (
-        <Card>
-          <Loading label="Opening" />
-        </Card>
-      )}
+      {!hasEnded && <LoadingCard label="Opening" />}
     </Page>
   );
 }

@@ -4,9 +4,11 @@ export const typography = {
   title: { fontFamily: 'Sora_700Bold', fontSize: 28, lineHeight: 36, letterSpacing: -0.5 },
   heading: { fontFamily: 'Sora_700Bold', fontSize: 20, lineHeight: 27, letterSpacing: -0.2 },
   // Rajdhani clips in lines tighter than 1.28 times its size.
+  countdown: { fontFamily: 'Rajdhani_700Bold', fontSize: 120, lineHeight: 154 },
   heroValue: { fontFamily: 'Rajdhani_700Bold', fontSize: 52, lineHeight: 67 },
   value: { fontFamily: 'Rajdhani_700Bold', fontSize: 36, lineHeight: 46 },
-  smallValue: { fontFamily: 'Rajdhani_700Bold', fontSize: 22, lineHeight: 29 },
+  smallValue: { fontFamily: 'Rajdhani_700Bold', fontSize: 25, lineHeight: 32 },
+  largeButton: { fontFamily: 'Onest_700Bold', fontSize: 26, lineHeight: 34 },
   button: { fontFamily: 'Onest_700Bold', fontSize: 17, lineHeight: 22 },
   body: { fontFamily: 'Onest_400Regular', fontSize: 16, lineHeight: 23 },
   strong: { fontFamily: 'Onest_600SemiBold', fontSize: 16, lineHeight: 23 },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 
+import { STROKES } from '@/components/charts/strokes';
 import { CHART_HEIGHT, type Plot } from '@/components/charts/usePlot';
 import { AppText } from '@/components/text/AppText';
 import { useColors } from '@/theme/colors';
@@ -19,6 +20,7 @@ export interface AxisLabel {
 interface ChartFrameProps {
   plot: Plot;
   xLabels: AxisLabel[];
+  limits: readonly number[];
   summary: string;
   callout: { x: number; text: string } | undefined;
   onTap: (x: number) => void;
@@ -31,6 +33,7 @@ const AXIS_FONT = { fontFamily: typography.small.fontFamily, fontSize: typograph
 export function ChartFrame({
   plot,
   xLabels,
+  limits,
   summary,
   callout,
   onTap,
@@ -61,9 +64,20 @@ export function ChartFrame({
           </G>
         ))}
         {xLabels.map(({ x, text, anchor }) => (
-          <SvgText key={x} {...axisText} x={x} y={CHART_HEIGHT - 4} textAnchor={anchor}>
+          <SvgText key={text} {...axisText} x={x} y={CHART_HEIGHT - 4} textAnchor={anchor}>
             {text}
           </SvgText>
+        ))}
+        {limits.map((limit) => (
+          <Line
+            key={limit}
+            x1={plot.left}
+            x2={plot.right}
+            y1={plot.yScale(limit)}
+            y2={plot.yScale(limit)}
+            stroke={colors.ink.low}
+            {...STROKES.limit}
+          />
         ))}
         {callout && (
           <Line

@@ -1,7 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Circle, Line } from 'react-native-svg';
+import { Circle } from 'react-native-svg';
 
 import { ChartFrame, type AxisLabel } from '@/components/charts/ChartFrame';
 import {
@@ -11,13 +10,11 @@ import {
   valueDomain,
   type ChartPoint,
 } from '@/components/charts/geometry';
+import { Legend } from '@/components/charts/Legend';
 import { SeriesLine } from '@/components/charts/SeriesLine';
+import { STROKES } from '@/components/charts/strokes';
 import { usePlot } from '@/components/charts/usePlot';
-import { Swatch } from '@/components/icons/Swatch';
-import { Row } from '@/components/layout/Row';
-import { AppText } from '@/components/text/AppText';
 import { useColors } from '@/theme/colors';
-import { space } from '@/theme/layout';
 
 export interface ChartSeries {
   label: string;
@@ -30,12 +27,11 @@ interface LineChartProps {
   xDomain: readonly [number, number];
   /** The line breaks between points further apart than this. */
   maxGap: number;
-  /** Values to mark with a dashed line. */
+  /** Bounds on the first series, marked with dashed lines. */
   limits?: readonly number[];
   formatX: (x: number) => string;
-  formatY?: (y: number) => string;
-  /** The call-out for a tapped point, with the second series' point at the same x. */
-  describePoint: (point: ChartPoint, second: ChartPoint | undefined) => string;
+  /** The call-out for a tapped point. */
+  describePoint: (point: ChartPoint) => string;
   /** What a screen reader says in place of the picture. */
   summary: string;
 }
@@ -49,7 +45,6 @@ export function LineChart({
   maxGap,
   limits = [],
   formatX,
-  formatY = String,
   describePoint,
   summary,
 }: LineChartProps): ReactElement {
@@ -61,55 +56,42 @@ export function LineChart({
 
   const lines = useMemo(
     () =>
-      series.map(({ label, points }) => ({
+      series.map(({ label, points }, index) => ({
         label,
+        color: index === 0 ? colors.ink.accent : colors.secondSeries,
         segments: splitAtGaps(points, maxGap).map((segment) => thin(segment, sliceWidth)),
       })),
-    [series, maxGap, sliceWidth],
+    [series, colors, maxGap, sliceWidth],
   );
   const drawnPoints = lines.flatMap(({ segments }) => segments.flat());
-  const plot = usePlot(valueDomain(drawnPoints, limits), formatY);
+  const plot = usePlot(valueDomain(drawnPoints, limits));
   const xScale = scaleLinear(xDomain, [plot.left, plot.right]);
   const xLabels: AxisLabel[] = [
     { x: plot.left, text: formatX(start), anchor: 'start' },
     { x: xScale(middle), text: formatX(middle), anchor: 'middle' },
     { x: plot.right, text: formatX(end), anchor: 'end' },
   ];
-  const [selected, second] = series.map(({ points }) => points.find(({ x }) => x === selectedX));
-
-  function colorOf(seriesIndex: number): string {
-    return seriesIndex === 0 ? colors.ink.accent : colors.secondSeries;
-  }
+  const selected = series[0]?.points.find(({ x }) => x === selectedX);
 
   function toggleCallout(tapX: number): void {
     setSelectedX(selected ? undefined : nearestPoint(drawnPoints, xScale.invert(tapX))?.x);
   }
 
   return (
-    <View style={styles.chart}>
+    <>
       <ChartFrame
         plot={plot}
         xLabels={xLabels}
+        limits={limits}
         summary={summary}
-        callout={selected && { x: xScale(selected.x), text: describePoint(selected, second) }}
+        callout={selected && { x: xScale(selected.x), text: describePoint(selected) }}
         onTap={toggleCallout}
       >
-        {limits.map((limit) => (
-          <Line
-            key={limit}
-            x1={plot.left}
-            x2={plot.right}
-            y1={plot.yScale(limit)}
-            y2={plot.yScale(limit)}
-            stroke={colors.ink.low}
-            strokeDasharray="4 3"
-          />
-        ))}
-        {lines.map(({ label, segments }, index) => (
+        {lines.map(({ label, color, segments }) => (
           <SeriesLine
             key={label}
             segments={segments}
-            color={colorOf(index)}
+            color={color}
             isFilled={lines.length === 1}
             plot={plot}
             xScale={xScale}
@@ -122,27 +104,15 @@ export function LineChart({
             r={5}
             fill={colors.card}
             stroke={colors.ink.accent}
-            strokeWidth={2.5}
+            {...STROKES.series}
           />
         )}
       </ChartFrame>
-      {lines.length > 1 && (
-        <View style={styles.legend}>
-          {lines.map(({ label }, index) => (
-            <Row key={label}>
-              <Swatch color={colorOf(index)} />
-              <AppText variant="caption" tone="supporting">
-                {label}
-              </AppText>
-            </Row>
-          ))}
-        </View>
-      )}
-    </View>
+      <Legend
+        lines={lines}
+        hasRanges={drawnPoints.some(({ min }) => min !== undefined)}
+        hasLimits={limits.length > 0}
+      />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  chart: { gap: space.sm },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.lg },
-});

@@ -3,6 +3,7 @@ import { useId, type ReactElement } from 'react';
 import { Circle, Defs, G, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import type { ChartPoint } from '@/components/charts/geometry';
+import { STROKES } from '@/components/charts/strokes';
 import type { Plot } from '@/components/charts/usePlot';
 
 interface SeriesLineProps {
@@ -57,15 +58,14 @@ export function SeriesLine({
             y1={plot.yScale(min)}
             y2={plot.yScale(max)}
             stroke={color}
-            strokeOpacity={0.25}
-            strokeWidth={6}
+            {...STROKES.range}
           />
         ),
       )}
       {segments.map((segment, index) => (
         <G key={index} testID="chart-segment">
           {isFilled && <Path d={toArea(segment) ?? ''} fill={`url(#${fillId})`} />}
-          <Path d={toLine(segment) ?? ''} fill="none" stroke={color} strokeWidth={2.5} />
+          <Path d={toLine(segment) ?? ''} fill="none" stroke={color} {...STROKES.series} />
         </G>
       ))}
       {dots.map((point, index) => (

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
 import { RingFrame } from '@/components/charts/RingFrame';
+import { AppText } from '@/components/text/AppText';
 import { Value } from '@/components/text/Value';
 import { useColors } from '@/theme/colors';
+import { FIXED_TEXT_MAX_SCALE } from '@/theme/typography';
 
 interface Stage {
   minutes: number;
@@ -12,13 +14,13 @@ interface Stage {
 }
 
 interface SleepDonutProps {
-  score: number | null;
+  score: number;
   stages: readonly Stage[];
   /** What a screen reader says in place of the picture. */
   summary: string;
 }
 
-const SIZE = 120;
+const SIZE = 144;
 const STROKE = 14;
 const RADII = { innerRadius: SIZE / 2 - STROKE, outerRadius: SIZE / 2 };
 
@@ -40,7 +42,13 @@ export function SleepDonut({ score, stages, summary }: SleepDonutProps): ReactEl
 
   return (
     <RingFrame size={SIZE} summary={summary} ring={slices.length > 0 ? slices : emptyRing}>
-      <Value value={score === null ? null : String(score)} />
+      <AppText variant="small" tone="supporting" maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}>
+        Score
+      </AppText>
+      <Value value={String(score)} />
+      <AppText variant="small" tone="supporting" maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}>
+        of 100
+      </AppText>
     </RingFrame>
   );
 }

@@ -19,18 +19,22 @@ export const CHART_HEIGHT = 180;
 const TICK_COUNT = 4;
 const TICK_CHARACTER_WIDTH = 7.5;
 
-export function usePlot(yDomain: [number, number], formatY: (y: number) => string): Plot {
+export function usePlot(yDomain: [number, number]): Plot {
   // Until it is measured, a chart takes the width of a card's content.
   const [width, setWidth] = useState(useWindowDimensions().width - 4 * space.lg);
   const top = space.sm;
   const bottom = CHART_HEIGHT - space.xl;
   const yScale = scaleLinear(yDomain, [bottom, top]).nice(TICK_COUNT);
-  const yTicks = yScale.ticks(TICK_COUNT).map((tick) => ({ y: yScale(tick), text: formatY(tick) }));
+  const yTicks = yScale
+    .ticks(TICK_COUNT)
+    .map((tick) => ({ y: yScale(tick), text: tick.toLocaleString('en-GB') }));
   const longestTick = Math.max(...yTicks.map(({ text }) => text.length));
+  const left = longestTick * TICK_CHARACTER_WIDTH + space.md;
 
   return {
-    left: longestTick * TICK_CHARACTER_WIDTH + space.md,
-    right: width - space.sm,
+    left,
+    // On a hidden screen the chart has no width.
+    right: Math.max(left, width - space.sm),
     top,
     bottom,
     yScale,

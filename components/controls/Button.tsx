@@ -14,6 +14,8 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   variant?: 'main' | 'secondary' | 'danger' | 'plain';
   icon?: IconName;
   busy?: boolean;
+  /** For a button that must be hit in a hurry. */
+  large?: boolean;
 }
 
 export function Button({
@@ -21,6 +23,7 @@ export function Button({
   variant = 'main',
   icon,
   busy = false,
+  large = false,
   disabled,
   style,
   ...touchableProps
@@ -38,6 +41,7 @@ export function Button({
       style={[
         styles.button,
         variant !== 'plain' && styles.tall,
+        large && styles.large,
         variant === 'secondary' && [styles.outlined, tint(colors, 'accent')],
         isFilled && { boxShadow: `0 4px 12px -2px ${withOpacity(fill, 0.35)}` },
         disabled && styles.disabled,
@@ -48,8 +52,8 @@ export function Button({
         <LinearGradient colors={shade(fill)} style={[StyleSheet.absoluteFill, styles.fill]} />
       )}
       {busy && <ActivityIndicator aria-hidden color={colors.ink[tone]} />}
-      {icon && !busy && <Icon name={icon} size={20} tone={tone} />}
-      <AppText variant="button" tone={tone} centered>
+      {icon && !busy && <Icon name={icon} size={large ? 32 : 20} tone={tone} />}
+      <AppText variant={large ? 'largeButton' : 'button'} tone={tone} centered>
         {label}
       </AppText>
     </Touchable>
@@ -67,6 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   tall: { minHeight: 54 },
+  large: { minHeight: 88 },
   outlined: { borderWidth: 1 },
   fill: { borderRadius: radius.button },
   disabled: { opacity: 0.5 },

@@ -10,35 +10,23 @@ import { useColors } from '@/theme/colors';
 import { radius } from '@/theme/layout';
 import { durationMs, useEased } from '@/theme/motion';
 
-interface ToggleRowProps extends Pick<
-  ListRowProps,
-  'title' | 'detail' | 'icon' | 'accessibilityLabel'
-> {
+interface ToggleRowProps extends Pick<ListRowProps, 'title' | 'detail' | 'icon'> {
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 const THUMB_TRAVEL = 20;
 
 /** The whole row is the switch, so that an unsteady thumb need not find the toggle. */
-export function ToggleRow({
-  value,
-  onChange,
-  disabled = false,
-  accessibilityLabel,
-  ...row
-}: ToggleRowProps): ReactElement {
+export function ToggleRow({ value, onChange, ...row }: ToggleRowProps): ReactElement {
   return (
     <Touchable
       role="switch"
       aria-checked={value}
-      aria-label={accessibilityLabel ?? row.title}
+      aria-label={row.title}
       accessibilityHint={row.detail}
       haptic="light"
-      disabled={disabled}
       onPress={() => onChange(!value)}
-      style={disabled && styles.disabled}
     >
       <ListRow {...row} trailing={<Toggle isOn={value} />} />
     </Touchable>
@@ -62,7 +50,6 @@ function Toggle({ isOn }: { isOn: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  disabled: { opacity: 0.5 },
   track: { width: 51, height: 31, padding: 1, borderWidth: 1, borderRadius: radius.round },
   thumb: {
     width: 27,

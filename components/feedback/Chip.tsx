@@ -9,16 +9,18 @@ import { radius, space } from '@/theme/layout';
 
 export interface ChipProps {
   label: string;
-  icon?: IconName;
+  icon: IconName;
   tone?: Tone;
+  /** Leaves out the tinted pill. */
+  plain?: boolean;
 }
 
-export function Chip({ label, icon, tone = 'supporting' }: ChipProps): ReactElement {
+export function Chip({ label, icon, tone = 'supporting', plain = false }: ChipProps): ReactElement {
   const colors = useColors();
 
   return (
-    <View style={[styles.chip, tint(colors, tone)]}>
-      {icon && <Icon name={icon} size={16} tone={tone} />}
+    <View style={[styles.chip, !plain && [styles.pill, tint(colors, tone)]]}>
+      <Icon name={icon} size={16} tone={tone} />
       <AppText variant="caption" tone={tone}>
         {label}
       </AppText>
@@ -32,8 +34,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: 10,
     paddingVertical: space.xs,
+  },
+  pill: {
+    paddingHorizontal: 10,
     borderRadius: radius.dialog,
     borderWidth: 1,
   },

@@ -14,7 +14,7 @@ interface NoticeProps {
   text: string;
   tone?: MessageTone;
   icon?: IconName;
-  action?: { label: string; onPress: () => void; busy?: boolean };
+  action?: { label: string; onPress: () => void };
 }
 
 export function Notice({

@@ -9,7 +9,10 @@ const BADGES: Record<Status, ChipProps> = {
   high: { label: 'High', icon: 'arrow-up-circle' },
 };
 
-/** An old value's badge is grey, so that it does not pass for how the wearer is now. */
+/**
+ * Only low and high get a pill, so that they stand out from a page of normal values.
+ * An old value's badge is grey, so that it does not pass for how the wearer is now.
+ */
 export function StatusBadge({
   status,
   isOld = false,
@@ -17,6 +20,6 @@ export function StatusBadge({
   status: Status;
   isOld?: boolean;
 }): ReactElement {
-  if (isOld) return <Chip tone="quiet" icon="time-outline" label={`Was ${status}`} />;
-  return <Chip {...BADGES[status]} tone={status} />;
+  if (isOld) return <Chip plain tone="quiet" icon="time-outline" label={`Was ${status}`} />;
+  return <Chip {...BADGES[status]} tone={status} plain={status === 'normal'} />;
 }

@@ -13,7 +13,8 @@ import { useColors } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
 
 const SHOWN_MS = 4000;
-const ABOVE_BOTTOM_BARS = 100;
+// Clears the tab bar and a footer above it, so that a toast never hides SOS.
+const ABOVE_BOTTOM_BARS = 164;
 
 /** Mounted once at the app's root, and once in each native modal, which would hide that one. */
 export function ToastOutlet(): ReactElement | null {

@@ -75,7 +75,7 @@ export function Field({
         )}
       </View>
       <ErrorText text={error} />
-      {hint ? (
+      {hint && !error ? (
         <AppText variant="caption" tone="supporting">
           {hint}
         </AppText>

@@ -12,7 +12,6 @@ interface SaveBarProps {
   visible: boolean;
   onSave: () => void;
   onCancel: () => void;
-  busy?: boolean;
   /** Why the last save failed. */
   error?: string;
 }
@@ -21,13 +20,7 @@ interface SaveBarProps {
 const MIN_BUTTON_WIDTH = 68;
 const RISE = 24;
 
-export function SaveBar({
-  visible,
-  onSave,
-  onCancel,
-  busy = false,
-  error,
-}: SaveBarProps): ReactElement {
+export function SaveBar({ visible, onSave, onCancel, error }: SaveBarProps): ReactElement {
   const shown = useEased(visible ? 1 : 0, durationMs.slide);
   const rise = useAnimatedStyle(() => ({
     opacity: shown.get(),
@@ -42,8 +35,8 @@ export function SaveBar({
       <FooterBar>
         <ErrorText text={error} />
         <Columns minWidth={MIN_BUTTON_WIDTH}>
-          <Button variant="secondary" label="Cancel" disabled={busy} onPress={onCancel} />
-          <Button label="Save" haptic="medium" busy={busy} onPress={onSave} />
+          <Button variant="secondary" label="Cancel" onPress={onCancel} />
+          <Button label="Save" haptic="medium" onPress={onSave} />
         </Columns>
       </FooterBar>
     </Animated.View>

@@ -57,7 +57,7 @@ export function Card({
       <CardDecoration wash={wash} watermark={watermark} />
       {label ? (
         <View style={[styles.labelRow, explainer && styles.besideInfo]}>
-          {icon && <Icon name={icon} size={18} tone={wash} />}
+          {icon && <Icon name={icon} size={18} tone={wash ?? 'accent'} />}
           <AppText
             role={onPress ? undefined : 'heading'}
             variant="label"

@@ -1,19 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { Touchable } from '@/components/controls/Touchable';
 import { Avatar } from '@/components/icons/Avatar';
 import { AppText } from '@/components/text/AppText';
 import { ShadedText } from '@/components/text/ShadedText';
-import { space } from '@/theme/layout';
+import { space, useIsCramped } from '@/theme/layout';
 import { FIXED_TEXT_MAX_SCALE } from '@/theme/typography';
 
 interface HeaderProps {
   title: string;
   subtitle?: string;
-  /** Buttons at the right. */
-  actions?: ReactNode;
+  /** A button at the right. */
+  action?: ReactNode;
 }
 
 interface TabHeaderProps extends HeaderProps {
@@ -25,8 +25,6 @@ interface PushedHeaderProps extends HeaderProps {
   /** Left out where there is no way back. */
   onBack?: () => void;
 }
-
-const FULL_TITLE_MIN_WIDTH = 360;
 
 export function TabHeader({ userName, onOpenSettings, ...header }: TabHeaderProps): ReactElement {
   return (
@@ -53,11 +51,10 @@ export function PushedHeader({ onBack, ...header }: PushedHeaderProps): ReactEle
 function HeaderRow({
   title,
   subtitle,
-  actions,
+  action,
   children,
 }: HeaderProps & { children: ReactNode }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const variant = width / fontScale < FULL_TITLE_MIN_WIDTH ? 'heading' : 'title';
+  const variant = useIsCramped() ? 'heading' : 'title';
 
   return (
     <View style={styles.row}>
@@ -76,7 +73,7 @@ function HeaderRow({
           </AppText>
         ) : null}
       </View>
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
+      {action}
     </View>
   );
 }
@@ -93,5 +90,4 @@ const styles = StyleSheet.create({
   // Lines the chevron up with the gutter without shrinking its target.
   back: { marginLeft: -space.lg, marginRight: -space.md },
   titles: { flex: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

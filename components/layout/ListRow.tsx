@@ -8,18 +8,26 @@ import { AppText } from '@/components/text/AppText';
 import type { Tone } from '@/theme/colors';
 import { space, TOUCH_TARGET } from '@/theme/layout';
 
+const TEXT_VARIANTS = {
+  plain: { title: 'strong', detail: 'caption' },
+  value: { title: 'smallValue', detail: 'caption' },
+  headline: { title: 'heading', detail: 'body' },
+} as const;
+
 export interface ListRowProps {
   title: string;
   detail?: string;
+  variant?: keyof typeof TEXT_VARIANTS;
   icon?: IconName;
   /** Colours the icon. */
   tone?: Tone;
   /** In place of an icon, such as an Avatar. */
   leading?: ReactNode;
-  /** A badge or value. Buttons belong here only when the row itself cannot be pressed. */
+  /** Beside the title, which leaves the detail its full width. */
+  badge?: ReactNode;
+  /** A control at the end of a row that cannot itself be pressed. */
   trailing?: ReactNode;
   onPress?: () => void;
-  accessibilityLabel?: string;
 }
 
 const MIN_TEXT_WIDTH = 84;
@@ -27,12 +35,13 @@ const MIN_TEXT_WIDTH = 84;
 export function ListRow({
   title,
   detail,
+  variant = 'plain',
   icon,
   tone,
   leading,
+  badge,
   trailing,
   onPress,
-  accessibilityLabel,
 }: ListRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
 
@@ -41,9 +50,12 @@ export function ListRow({
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
       <View style={styles.middle}>
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <AppText variant="strong">{title}</AppText>
+          <View style={styles.titleLine}>
+            <AppText variant={TEXT_VARIANTS[variant].title}>{title}</AppText>
+            {badge}
+          </View>
           {detail ? (
-            <AppText variant="caption" tone="supporting">
+            <AppText variant={TEXT_VARIANTS[variant].detail} tone="supporting">
               {detail}
             </AppText>
           ) : null}
@@ -56,7 +68,7 @@ export function ListRow({
   if (!onPress) return <View style={styles.row}>{content}</View>;
 
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row}>
       {content}
       <Icon name="chevron-forward" size={20} tone="quiet" />
     </Touchable>
@@ -66,5 +78,12 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.md },
   middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   texts: { flexGrow: 1, flexShrink: 1 },
 });

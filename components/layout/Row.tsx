@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/layout';
 
 interface RowProps {
-  justify?: 'flex-start' | 'center' | 'space-between';
+  justify?: 'flex-start' | 'space-between';
   children: ReactNode;
 }
 

@@ -14,8 +14,10 @@ export interface AppTextProps extends TextProps {
 const MAX_SCALE: Partial<Record<TextVariant, number>> = {
   title: 1.4,
   heading: 1.7,
+  countdown: 1.2,
   heroValue: 1.4,
   value: 1.7,
+  smallValue: 1.7,
   button: 1.8,
 };
 

@@ -6,7 +6,7 @@ import { AppText } from '@/components/text/AppText';
 import { useColors } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
 
-export interface Stat {
+interface Stat {
   label: string;
   /** Null shows a dash. */
   value: string | null;
@@ -14,7 +14,7 @@ export interface Stat {
   color?: string;
 }
 
-const MIN_TILE_WIDTH = 76;
+const MIN_TILE_WIDTH = 78;
 
 export function Stats({ items }: { items: Stat[] }): ReactElement {
   const colors = useColors();

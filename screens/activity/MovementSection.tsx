@@ -1,20 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { RangeSwitch } from '@/components/controls/RangeSwitch';
 import { METRIC_ICONS } from '@/components/icons/metricIcons';
 import { Card } from '@/components/layout/Card';
 import { AppText } from '@/components/text/AppText';
 import { Stats } from '@/components/text/Stats';
 import { Value } from '@/components/text/Value';
-import { type Metric, METRIC_FACTS } from '@/domain/metrics';
 import { formatValue, formatWithUnit } from '@/domain/readings/format';
 import { useUnits } from '@/hooks/account/useSettings';
 import { useTodaysReading } from '@/hooks/readings/useWearer';
 import { useAge } from '@/hooks/useClock';
-import { SevenDaysCard } from '@/screens/activity/SevenDaysCard';
-
-const CHARTED: Metric[] = ['steps', 'distance', 'kcal'];
-const CHOICES = CHARTED.map((metric) => ({ value: metric, label: METRIC_FACTS[metric].label }));
+import { SevenDaysCard } from '@/screens/readings/SevenDaysCard';
 
 export function MovementSection({ wearerId }: { wearerId: string }): ReactElement {
   const units = useUnits();
@@ -22,7 +17,6 @@ export function MovementSection({ wearerId }: { wearerId: string }): ReactElemen
   const distance = useTodaysReading(wearerId, 'distance');
   const kcal = useTodaysReading(wearerId, 'kcal');
   const age = useAge((steps ?? kcal)?.takenAt);
-  const [charted, setCharted] = useState<Metric>('steps');
 
   return (
     <>
@@ -40,9 +34,11 @@ export function MovementSection({ wearerId }: { wearerId: string }): ReactElemen
             : 'Nothing counted yet today. Wear your bracelet near this phone.'}
         </AppText>
       </Card>
-      <SevenDaysCard wearerId={wearerId} metric={charted} label="Last 7 days">
-        <RangeSwitch label="Chart" options={CHOICES} value={charted} onChange={setCharted} />
-      </SevenDaysCard>
+      <SevenDaysCard
+        wearerId={wearerId}
+        metrics={['steps', 'distance', 'kcal']}
+        label="Last 7 days"
+      />
     </>
   );
 }

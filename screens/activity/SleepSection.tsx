@@ -14,7 +14,7 @@ import type { Reading, Stages } from '@/domain/reading';
 import { formatMinutes } from '@/domain/time/elapsed';
 import { clockTimeAt } from '@/domain/time/wallClock';
 import { useTodaysReading } from '@/hooks/readings/useWearer';
-import { SevenDaysCard } from '@/screens/activity/SevenDaysCard';
+import { SevenDaysCard } from '@/screens/readings/SevenDaysCard';
 import { useColors } from '@/theme/colors';
 
 const STAGES: { stage: keyof Stages; label: string }[] = [
@@ -46,7 +46,7 @@ export function SleepSection({ wearerId }: { wearerId: string }): ReactElement {
           />
         )}
       </Card>
-      <SevenDaysCard wearerId={wearerId} metric="sleep" label="Score, last 7 nights" />
+      <SevenDaysCard wearerId={wearerId} metrics={['sleep']} label="Score, last 7 nights" />
     </>
   );
 }

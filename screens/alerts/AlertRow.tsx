@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/feedback/Chip';
 import type { IconName } from '@/components/icons/Icon';
+import { METRIC_ICONS } from '@/components/icons/metricIcons';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { AppText } from '@/components/text/AppText';
@@ -9,18 +10,27 @@ import { type Alert, ALERT_TITLES } from '@/domain/alerts/alert';
 import { useAge } from '@/hooks/useClock';
 import type { Tone } from '@/theme/colors';
 
-const LOOKS: Record<Alert['kind'], { icon: IconName; tone: Tone }> = {
-  outOfRange: { icon: 'pulse', tone: 'low' },
+interface Look {
+  icon: IconName;
+  tone: Tone;
+}
+
+const LOOKS: Record<Exclude<Alert['kind'], 'outOfRange'>, Look> = {
   sos: { icon: 'alert-circle', tone: 'high' },
   sosUpdate: { icon: 'chatbubble-ellipses', tone: 'accent' },
   scheduleFail: { icon: 'watch-outline', tone: 'low' },
   goneQuiet: { icon: 'time', tone: 'low' },
 };
 
+function lookOf(alert: Alert): Look {
+  if (alert.kind === 'outOfRange') return { icon: METRIC_ICONS[alert.metric], tone: alert.status };
+  return LOOKS[alert.kind];
+}
+
 export function AlertRow({ alert, onPress }: { alert: Alert; onPress: () => void }): ReactElement {
   const { kind, text, read, createdAt } = alert;
   const age = useAge(createdAt);
-  const tone = kind === 'outOfRange' ? alert.status : LOOKS[kind].tone;
+  const { icon, tone } = lookOf(alert);
 
   return (
     <Card
@@ -29,11 +39,11 @@ export function AlertRow({ alert, onPress }: { alert: Alert; onPress: () => void
       onPress={onPress}
     >
       <ListRow
-        icon={LOOKS[kind].icon}
+        icon={icon}
         tone={tone}
         title={ALERT_TITLES[kind]}
         detail={age}
-        trailing={!read && <Chip icon="ellipse" label="New" />}
+        trailing={!read && <Chip plain tone="accent" icon="ellipse" label="New" />}
       />
       <AppText tone={read ? 'supporting' : 'main'}>{text}</AppText>
     </Card>

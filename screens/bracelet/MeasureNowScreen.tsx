@@ -41,6 +41,7 @@ export function MeasureNowScreen({ navigation }: ScreenProps<'MeasureNow'>): Rea
   const { title, text, canRetry } = progressOf(measurement);
   const expected = Math.max(metrics.length - unsupported.length, 1);
   const isOver = phase === 'finished' || phase === 'unreachable';
+  const tone = canRetry ? 'low' : 'accent';
   useAnnouncement(title);
 
   return (
@@ -54,14 +55,15 @@ export function MeasureNowScreen({ navigation }: ScreenProps<'MeasureNow'>): Rea
         )
       }
     >
-      <Card wash={canRetry ? 'low' : 'accent'}>
+      <Card wash={tone}>
         <ScoreRing
           size={128}
+          tone={tone}
           value={values.length}
           max={expected}
           summary={`${values.length} of ${expected} measured`}
         >
-          <Value tone="accent" value={`${values.length}/${expected}`} />
+          <Value tone={tone} value={`${values.length}/${expected}`} />
         </ScoreRing>
         <AppText centered variant="heading">
           {title}

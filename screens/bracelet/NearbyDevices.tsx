@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Loading } from '@/components/feedback/Loading';
+import { LoadingCard } from '@/components/feedback/LoadingCard';
 import { Notice } from '@/components/feedback/Notice';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
@@ -42,11 +43,7 @@ export function NearbyDevices({
   }
 
   if (pair.isBusy) {
-    return (
-      <Card wash="accent">
-        <Loading label="Connecting" />
-      </Card>
-    );
+    return <LoadingCard label="Connecting" />;
   }
 
   return (

@@ -53,7 +53,10 @@ export function PairDeviceScreen({ navigation, route }: ScreenProps<'PairDevice'
 
   return (
     <Page header={header} footer={isFirstScreen && footer}>
-      <AppText tone="supporting">Put your bracelet on and keep it close to this phone.</AppText>
+      <AppText variant="heading">Let’s find your bracelet</AppText>
+      <AppText tone="supporting">
+        Put it on and keep it close to this phone. Then tap its name below.
+      </AppText>
       {phase === 'scanning' || phase === 'finished' ? (
         <NearbyDevices
           devices={devices}

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { StatusBadge } from '@/components/feedback/StatusBadge';
 import { Avatar } from '@/components/icons/Avatar';
-import { METRIC_ICONS } from '@/components/icons/metricIcons';
 import { Card } from '@/components/layout/Card';
+import { Divider } from '@/components/layout/Divider';
 import { ListRow } from '@/components/layout/ListRow';
-import { type Metric, METRIC_FACTS } from '@/domain/metrics';
-import { BP_CAVEAT, formatWithUnit } from '@/domain/readings/format';
-import { useUnits } from '@/hooks/account/useSettings';
+import { type Metric, METRIC_FACTS, METRICS } from '@/domain/metrics';
 import {
   useHasGoneQuiet,
   useLastSynced,
@@ -15,20 +12,26 @@ import {
   useWearerName,
 } from '@/hooks/readings/useWearer';
 import { useAge } from '@/hooks/useClock';
+import { useFollowedUnresolvedSosId } from '@/hooks/useSos';
 import { useStackNavigation } from '@/navigation/routes';
 import { FollowedBadges } from '@/screens/care/FollowedBadges';
 import { FollowedSosNotice } from '@/screens/care/FollowedSosNotice';
+import { ValueRow } from '@/screens/readings/ValueRow';
 
-const AT_A_GLANCE: Metric[] = ['hr', 'spo2', 'bp'];
+// Any other metric joins these while it is out of range.
+const ALWAYS_SHOWN: Metric[] = ['hr', 'spo2', 'bp', 'steps'];
 
 export function FollowedCard({ wearerId }: { wearerId: string }): ReactElement {
   const navigation = useStackNavigation();
   const name = useWearerName(wearerId);
   const isOld = useHasGoneQuiet(wearerId);
+  const needsHelp = useFollowedUnresolvedSosId(wearerId) !== undefined;
+  const usualWash = isOld ? 'quiet' : 'accent';
 
   return (
-    <Card wash={isOld ? 'quiet' : 'accent'}>
+    <Card wash={needsHelp ? 'high' : usualWash}>
       <ListRow
+        variant="headline"
         leading={<Avatar name={name} />}
         title={name}
         detail={useLastSynced(wearerId)}
@@ -36,35 +39,29 @@ export function FollowedCard({ wearerId }: { wearerId: string }): ReactElement {
       />
       <FollowedSosNotice wearerId={wearerId} />
       <FollowedBadges wearerId={wearerId} />
-      {AT_A_GLANCE.map((metric) => (
+      {METRICS.map((metric) => (
         <GlanceRow key={metric} wearerId={wearerId} metric={metric} isOld={isOld} />
       ))}
     </Card>
   );
 }
 
-function GlanceRow({
-  wearerId,
-  metric,
-  isOld,
-}: {
+interface GlanceRowProps {
   wearerId: string;
   metric: Metric;
   isOld: boolean;
-}): ReactElement | null {
+}
+
+function GlanceRow({ wearerId, metric, isOld }: GlanceRowProps): ReactElement | null {
   const reading = useLatestReading(wearerId, metric);
   const age = useAge(reading?.takenAt);
-  const units = useUnits();
   if (!reading) return null;
+  if (reading.status === 'normal' && !ALWAYS_SHOWN.includes(metric)) return null;
 
-  const detail = `${METRIC_FACTS[metric].label}, ${age}`;
   return (
-    <ListRow
-      icon={METRIC_ICONS[metric]}
-      tone={isOld ? 'quiet' : reading.status}
-      title={formatWithUnit(reading, units)}
-      detail={metric === 'bp' ? `${detail}\n${BP_CAVEAT}` : detail}
-      trailing={<StatusBadge status={reading.status} isOld={isOld} />}
-    />
+    <>
+      <Divider />
+      <ValueRow value={reading} detail={`${METRIC_FACTS[metric].label}, ${age}`} isOld={isOld} />
+    </>
   );
 }

@@ -2,9 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
-import { Loading } from '@/components/feedback/Loading';
+import { LoadingCard } from '@/components/feedback/LoadingCard';
 import { Notice } from '@/components/feedback/Notice';
-import { Card } from '@/components/layout/Card';
 import { FooterBar } from '@/components/layout/FooterBar';
 import { PushedHeader } from '@/components/layout/Header';
 import { Page } from '@/components/layout/Page';
@@ -53,11 +52,13 @@ export function FollowedDashboardScreen({
         />
       )}
       {isLoaded ? (
-        <Overview wearerId={wearerId} emptyTitle="No readings yet" />
+        <Overview
+          wearerId={wearerId}
+          emptyTitle="No readings yet"
+          emptyText="They appear here as soon as the bracelet has measured."
+        />
       ) : (
-        <Card>
-          <Loading label="Loading readings" />
-        </Card>
+        <LoadingCard label="Loading readings" />
       )}
       <Button variant="secondary" label="Stop following" onPress={() => setIsLeaving(true)} />
       <ConfirmDialog

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { Loading } from '@/components/feedback/Loading';
+import { LoadingCard } from '@/components/feedback/LoadingCard';
 import { Card } from '@/components/layout/Card';
 import { PushedHeader } from '@/components/layout/Header';
 import { Page } from '@/components/layout/Page';
@@ -14,7 +14,7 @@ import { useAge } from '@/hooks/useClock';
 import { useLogin } from '@/hooks/useSession';
 import { useFollowedSosEvent, useSosReceipt } from '@/hooks/useSos';
 import type { ScreenProps } from '@/navigation/routes';
-import { SubmitButton } from '@/screens/onboarding/SubmitButton';
+import { SubmitButton } from '@/screens/forms/SubmitButton';
 import { MetricCard } from '@/screens/readings/MetricCard';
 import { Responders } from '@/screens/sos/Responders';
 import { CutOffNotice } from '@/screens/status/CutOffNotice';
@@ -37,15 +37,9 @@ export function FollowedSosScreen({ navigation, route }: ScreenProps<'FollowedSo
       }
     >
       {isCutOff && <CutOffNotice />}
-      {event ? (
-        <EventCard event={event} />
-      ) : (
-        <Card>
-          <Loading label="Loading the SOS" />
-        </Card>
-      )}
+      {event ? <EventCard event={event} /> : <LoadingCard label="Loading the SOS" />}
       <MetricCard
-        isLarge
+        size="hero"
         wearerId={wearerId}
         metric="hr"
         onPress={() => navigation.navigate('MetricDetail', { wearerId, metric: 'hr' })}

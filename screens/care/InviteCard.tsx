@@ -7,8 +7,8 @@ import { Card } from '@/components/layout/Card';
 import { AppText } from '@/components/text/AppText';
 import { callableInputs } from '@/domain/callables';
 import { useCareCall } from '@/hooks/account/useCare';
-import { EMAIL_FIELD } from '@/screens/onboarding/fieldKinds';
-import { SubmitButton } from '@/screens/onboarding/SubmitButton';
+import { EMAIL_FIELD } from '@/screens/forms/fieldKinds';
+import { SubmitButton } from '@/screens/forms/SubmitButton';
 import { showToast } from '@/stores/toast';
 
 export function InviteCard(): ReactElement {

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/controls/Button';
 import { Chip } from '@/components/feedback/Chip';
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
-import { Loading } from '@/components/feedback/Loading';
+import { LoadingCard } from '@/components/feedback/LoadingCard';
 import { Avatar } from '@/components/icons/Avatar';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
@@ -19,11 +19,7 @@ export function MyCarers(): ReactElement {
   return (
     <>
       {isCutOff && <CutOffNotice />}
-      {!links && !isCutOff && (
-        <Card>
-          <Loading label="Loading your carers" />
-        </Card>
-      )}
+      {!links && !isCutOff && <LoadingCard label="Loading your carers" />}
       {links?.map((link) => (
         <CarerCard key={link.carerEmail} link={link} />
       ))}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { Loading } from '@/components/feedback/Loading';
+import { LoadingCard } from '@/components/feedback/LoadingCard';
 import { Card } from '@/components/layout/Card';
 import { useFollowing } from '@/hooks/account/useCare';
 import { useLogin } from '@/hooks/useSession';
@@ -19,11 +19,7 @@ export function PeopleIFollow(): ReactElement {
     <>
       <WarningBanner only="notificationsDenied" />
       {isCutOff && <CutOffNotice />}
-      {!links && !isCutOff && (
-        <Card>
-          <Loading label="Loading the people you follow" />
-        </Card>
-      )}
+      {!links && !isCutOff && <LoadingCard label="Loading the people you follow" />}
       {links?.length === 0 && (
         <Card>
           <EmptyState

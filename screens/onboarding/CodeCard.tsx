@@ -10,7 +10,7 @@ import { AppText } from '@/components/text/AppText';
 import { CODE_LIFETIME_MIN } from '@/domain/account/credentials';
 import { callableInputs } from '@/domain/callables';
 import { useRedeemCode, useRequestCode } from '@/hooks/account/useSignIn';
-import { SubmitButton } from '@/screens/onboarding/SubmitButton';
+import { SubmitButton } from '@/screens/forms/SubmitButton';
 import { showToast } from '@/stores/toast';
 
 /** Takes the code that has just been sent to `email`. */

@@ -10,9 +10,9 @@ import { AppText } from '@/components/text/AppText';
 import { callableInputs } from '@/domain/callables';
 import { useRequestCode } from '@/hooks/account/useSignIn';
 import type { ScreenProps } from '@/navigation/routes';
+import { EMAIL_FIELD } from '@/screens/forms/fieldKinds';
+import { SubmitButton } from '@/screens/forms/SubmitButton';
 import { CodeCard } from '@/screens/onboarding/CodeCard';
-import { EMAIL_FIELD } from '@/screens/onboarding/fieldKinds';
-import { SubmitButton } from '@/screens/onboarding/SubmitButton';
 
 export function EmailCodeScreen({ navigation, route }: ScreenProps<'EmailCode'>): ReactElement {
   const requestCode = useRequestCode();

@@ -10,7 +10,7 @@ import { PushedHeader } from '@/components/layout/Header';
 import { Page } from '@/components/layout/Page';
 import { nameSchema } from '@/domain/account/user';
 import { useSettingsChanges } from '@/hooks/account/useSettings';
-import { NAME_FIELD } from '@/screens/onboarding/fieldKinds';
+import { NAME_FIELD } from '@/screens/forms/fieldKinds';
 
 const formSchema = z.object({ displayName: nameSchema });
 

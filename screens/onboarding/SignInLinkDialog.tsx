@@ -5,7 +5,7 @@ import { AppText } from '@/components/text/AppText';
 import type { EmailedCode } from '@/domain/account/credentials';
 import { useRedeemCode } from '@/hooks/account/useSignIn';
 import { useSessionState } from '@/hooks/useSession';
-import { SubmitButton } from '@/screens/onboarding/SubmitButton';
+import { SubmitButton } from '@/screens/forms/SubmitButton';
 
 interface SignInLinkDialogProps {
   linked: EmailedCode;

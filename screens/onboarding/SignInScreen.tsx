@@ -14,8 +14,8 @@ import { ShadedText } from '@/components/text/ShadedText';
 import { emailSchema } from '@/domain/account/credentials';
 import { useSignIn } from '@/hooks/account/useSignIn';
 import type { ScreenProps } from '@/navigation/routes';
-import { EMAIL_FIELD } from '@/screens/onboarding/fieldKinds';
-import { SubmitButton } from '@/screens/onboarding/SubmitButton';
+import { EMAIL_FIELD } from '@/screens/forms/fieldKinds';
+import { SubmitButton } from '@/screens/forms/SubmitButton';
 import { space } from '@/theme/layout';
 
 const formSchema = z.object({
@@ -34,7 +34,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   return (
     <Page centered>
       <View style={styles.brand}>
-        <Mark size={72} />
+        <Mark />
         <ShadedText variant="title">Wristward</ShadedText>
         <AppText centered tone="supporting">
           Your health on your wrist, your family close by.

@@ -11,8 +11,9 @@ import { emailSchema, newPasswordSchema } from '@/domain/account/credentials';
 import { nameSchema } from '@/domain/account/user';
 import { useSignUp } from '@/hooks/account/useSignIn';
 import type { ScreenProps } from '@/navigation/routes';
-import { EMAIL_FIELD, NAME_FIELD, NEW_PASSWORD_FIELD } from '@/screens/onboarding/fieldKinds';
-import { SubmitButton } from '@/screens/onboarding/SubmitButton';
+import { DiscardChangesDialog } from '@/screens/forms/DiscardChangesDialog';
+import { EMAIL_FIELD, NAME_FIELD, NEW_PASSWORD_FIELD } from '@/screens/forms/fieldKinds';
+import { SubmitButton } from '@/screens/forms/SubmitButton';
 
 const formSchema = z.object({
   displayName: nameSchema,
@@ -22,7 +23,7 @@ const formSchema = z.object({
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
   const signUp = useSignUp();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { displayName: '', email: '', password: '' },
   });
@@ -39,6 +40,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
           onPress={handleSubmit((details) => signUp.run(details))}
         />
       </Card>
+      <DiscardChangesDialog hasChanges={formState.isDirty} />
     </Page>
   );
 }

@@ -54,7 +54,9 @@ export function HeartCheckCard({ wearerId }: { wearerId: string }): ReactElement
 
   return (
     <Card label="Heart Check" icon="pulse" explainer={{ title: 'Heart Check', paragraphs }}>
-      <Loaded from={summaries}>{() => check && <ListRow {...TRENDS[check.trend]} />}</Loaded>
+      <Loaded from={summaries}>
+        {() => check && <ListRow variant="headline" {...TRENDS[check.trend]} />}
+      </Loaded>
       {isReady && summaries.server === 'unreachable' && (
         <AppText variant="caption" tone="supporting">
           Worked out offline, so some days may be missing.

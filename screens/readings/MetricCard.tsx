@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { StatusBadge } from '@/components/feedback/StatusBadge';
 import { METRIC_ICONS } from '@/components/icons/metricIcons';
 import { Card } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Row';
+import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/text/AppText';
 import { Value } from '@/components/text/Value';
 import { METRIC_EXPLAINERS } from '@/data/explainers';
@@ -17,7 +18,10 @@ import { Caveat } from '@/screens/readings/Caveat';
 interface MetricCardProps {
   wearerId: string;
   metric: Metric;
-  isLarge?: boolean;
+  /** A half card shares its row in Columns. */
+  size: 'hero' | 'wide' | 'half';
+  /** A small chart beside the value. */
+  aside?: ReactNode;
   /** Without it the card explains its metric instead. */
   onPress?: () => void;
 }
@@ -26,7 +30,8 @@ interface MetricCardProps {
 export function MetricCard({
   wearerId,
   metric,
-  isLarge = false,
+  size,
+  aside,
   onPress,
 }: MetricCardProps): ReactElement {
   const reading = useLatestReading(wearerId, metric);
@@ -42,28 +47,33 @@ export function MetricCard({
 
   return (
     <Card
-      fill={!isLarge}
+      fill={size === 'half'}
       label={onPress ? label : 'Latest'}
       icon={METRIC_ICONS[metric]}
       wash={tone}
-      watermark={isLarge ? METRIC_ICONS[metric] : undefined}
+      watermark={size === 'half' || aside ? undefined : METRIC_ICONS[metric]}
       explainer={onPress ? undefined : { title: label, paragraphs: METRIC_EXPLAINERS[metric] }}
       accessibilityLabel={`${label}: ${spoken}`}
       onPress={onPress}
     >
-      <Value
-        hero={isLarge}
-        tone={tone === 'normal' ? 'main' : tone}
-        value={reading ? formatValue(reading, units) : null}
-        unit={unitOf(metric, units)}
-      />
-      <Row>
-        {reading && <StatusBadge status={reading.status} isOld={isOld} />}
-        <AppText variant="caption" tone="supporting">
-          {age ?? 'No reading yet'}
-        </AppText>
+      <Row justify="space-between">
+        <Stack>
+          <Value
+            hero={size === 'hero'}
+            tone={tone === 'normal' ? 'main' : tone}
+            value={reading ? formatValue(reading, units) : null}
+            unit={unitOf(metric, units)}
+          />
+          <Row>
+            {reading && <StatusBadge status={reading.status} isOld={isOld} />}
+            <AppText variant="caption" tone="supporting">
+              {age ?? 'No reading yet'}
+            </AppText>
+          </Row>
+          <Caveat metric={metric} />
+        </Stack>
+        {aside}
       </Row>
-      <Caveat metric={metric} />
     </Card>
   );
 }

@@ -58,7 +58,6 @@ export function MetricChart({ wearerId, metric, points, ...axis }: MetricChartPr
       {...axis}
       series={series}
       limits={limits.map((limit) => toShownUnit(metric, limit, units))}
-      formatY={(y) => y.toLocaleString('en-GB')}
       describePoint={describePoint}
     />
   );

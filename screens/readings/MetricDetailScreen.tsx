@@ -56,7 +56,7 @@ export function MetricDetailScreen({
         }
         ListHeaderComponent={
           <>
-            <MetricCard isLarge wearerId={wearerId} metric={metric} />
+            <MetricCard size="hero" wearerId={wearerId} metric={metric} />
             <OfflineNotice of={[summaries, readings]} />
             <Card>
               <PeriodStepper {...stepper} />

@@ -25,6 +25,7 @@ export const ReadingRow = memo(function ReadingRow({
   return (
     <Card>
       <ListRow
+        variant="value"
         title={value}
         detail={when}
         trailing={

@@ -3,20 +3,22 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/controls/Button';
 import { PeriodStepper } from '@/components/controls/PeriodStepper';
 import { RangeSwitch } from '@/components/controls/RangeSwitch';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorText } from '@/components/feedback/ErrorText';
 import { Loading } from '@/components/feedback/Loading';
+import { METRIC_ICONS } from '@/components/icons/metricIcons';
 import { Card } from '@/components/layout/Card';
 import { ListPage } from '@/components/layout/ListPage';
 import { Disclaimer } from '@/components/text/Disclaimer';
 import { Stats } from '@/components/text/Stats';
 import { REPORT_NAMES, reportOf } from '@/domain/insights/report';
+import { METRIC_FACTS } from '@/domain/metrics';
 import { SPANS } from '@/domain/time/period';
 import { usePeriod } from '@/hooks/readings/usePeriod';
 import { useShareReport } from '@/hooks/readings/useShareReport';
 import { useSummaries } from '@/hooks/readings/useSummaries';
 import { useWearerName } from '@/hooks/readings/useWearer';
-import { ReportCard } from '@/screens/reports/ReportCard';
+import { EmptyPeriod } from '@/screens/readings/EmptyPeriod';
+import { Trend } from '@/screens/readings/Trend';
 import { Loaded, OfflineNotice } from '@/screens/status/Loaded';
 
 const KINDS = SPANS.map((span) => ({ value: span, label: REPORT_NAMES[span] }));
@@ -70,26 +72,20 @@ export function ReportPage({
           <OfflineNotice of={[loaded]} />
           <Card wash="accent">
             <PeriodStepper {...stepper} />
-            <Loaded from={loaded}>
-              {() =>
-                readingCount > 0 ? (
-                  totals
-                ) : (
-                  <EmptyState
-                    icon="document-text-outline"
-                    title="No readings in this period"
-                    text="The arrows lead to other periods."
-                  />
-                )
-              }
-            </Loaded>
+            <Loaded from={loaded}>{() => (readingCount > 0 ? totals : <EmptyPeriod />)}</Loaded>
           </Card>
         </>
       }
       data={figures}
       keyExtractor={({ metric }) => metric}
-      renderItem={({ item }) => (
-        <ReportCard wearerId={wearerId} figures={item} period={period} summaries={summaries} />
+      renderItem={({ item: { metric } }) => (
+        <Card
+          testID={`report-${metric}`}
+          label={METRIC_FACTS[metric].label}
+          icon={METRIC_ICONS[metric]}
+        >
+          <Trend wearerId={wearerId} metric={metric} period={period} summaries={summaries} />
+        </Card>
       )}
       ListFooterComponent={<Disclaimer />}
     />

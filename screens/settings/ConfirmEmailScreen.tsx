@@ -7,8 +7,8 @@ import { AppText } from '@/components/text/AppText';
 import { useRequestCode } from '@/hooks/account/useSignIn';
 import { useLogin } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';
+import { SubmitButton } from '@/screens/forms/SubmitButton';
 import { CodeCard } from '@/screens/onboarding/CodeCard';
-import { SubmitButton } from '@/screens/onboarding/SubmitButton';
 import { showToast } from '@/stores/toast';
 
 export function ConfirmEmailScreen({ navigation }: ScreenProps<'ConfirmEmail'>): ReactElement {

@@ -18,8 +18,8 @@ import {
   withLimits,
 } from '@/domain/readings/limitsForm';
 import { useSettings, useSettingsChanges, useUnits } from '@/hooks/account/useSettings';
+import { FormPage } from '@/screens/forms/FormPage';
 import { Caveat } from '@/screens/readings/Caveat';
-import { FormPage } from '@/screens/settings/FormPage';
 
 const BOUNDS = [
   { bound: 'low', label: 'Low' },
@@ -92,6 +92,7 @@ function LimitsCard({ control, metric, index }: LimitsCardProps): ReactElement {
             checkedWith={`limits.${index}.low`}
             label={`${label} (${unit})`}
             accessibilityLabel={`${title} ${bound}`}
+            placeholder="No limit"
             keyboardType="decimal-pad"
           />
         ))}

@@ -11,15 +11,16 @@ import { Page } from '@/components/layout/Page';
 import { newPasswordSchema } from '@/domain/account/credentials';
 import { useSetPassword } from '@/hooks/account/useSignIn';
 import type { ScreenProps } from '@/navigation/routes';
-import { NEW_PASSWORD_FIELD } from '@/screens/onboarding/fieldKinds';
-import { SubmitButton } from '@/screens/onboarding/SubmitButton';
+import { DiscardChangesDialog } from '@/screens/forms/DiscardChangesDialog';
+import { NEW_PASSWORD_FIELD } from '@/screens/forms/fieldKinds';
+import { SubmitButton } from '@/screens/forms/SubmitButton';
 import { showToast } from '@/stores/toast';
 
 const formSchema = z.object({ password: newPasswordSchema });
 
 export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactElement {
   const setPassword = useSetPassword();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { password: '' },
   });
@@ -47,6 +48,7 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactEl
           <Button variant="secondary" label="Email me a code" onPress={confirmByCode} />
         )}
       </Card>
+      <DiscardChangesDialog hasChanges={formState.isDirty && !formState.isSubmitSuccessful} />
     </Page>
   );
 }

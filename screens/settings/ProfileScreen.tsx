@@ -9,8 +9,8 @@ import { METRIC_ICONS } from '@/components/icons/metricIcons';
 import { Card } from '@/components/layout/Card';
 import { nameSchema, strideSchema, userSchema } from '@/domain/account/user';
 import { useSettings, useSettingsChanges } from '@/hooks/account/useSettings';
-import { NAME_FIELD } from '@/screens/onboarding/fieldKinds';
-import { FormPage } from '@/screens/settings/FormPage';
+import { NAME_FIELD } from '@/screens/forms/fieldKinds';
+import { FormPage } from '@/screens/forms/FormPage';
 
 const formSchema = z.object({
   displayName: nameSchema,

@@ -16,7 +16,7 @@ import { INTERVALS_MIN, type Schedule, scheduleFormSchema } from '@/domain/sched
 import { clockTimeOfMinutes, minutesOfClockTime } from '@/domain/time/wallClock';
 import { useSettings, useSettingsChanges } from '@/hooks/account/useSettings';
 import { useScheduledRuns } from '@/hooks/useBracelet';
-import { FormPage } from '@/screens/settings/FormPage';
+import { FormPage } from '@/screens/forms/FormPage';
 
 const OFF = 0;
 const INTERVALS = [

@@ -9,6 +9,7 @@ export function Responders({ receipt }: { receipt: SosReceipt | undefined }): Re
   return Object.entries(receipt?.responders ?? {}).map(([carerId, name]) => (
     <ListRow
       key={carerId}
+      variant="headline"
       icon="walk"
       tone="normal"
       title={carerId === userId ? 'You are on it' : `${name} is on it`}

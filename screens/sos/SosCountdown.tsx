@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ScoreRing } from '@/components/charts/ScoreRing';
 import { Button } from '@/components/controls/Button';
@@ -14,6 +13,7 @@ import { COUNTDOWN_SECONDS, type SosEvent } from '@/domain/sos/sosEvent';
 import { SECOND_MS } from '@/domain/time/durations';
 import { useClock } from '@/hooks/useClock';
 import { useSos } from '@/hooks/useSos';
+import { useIsCramped } from '@/theme/layout';
 
 const CAUSES: Record<SosEvent['cause'], string> = {
   manual: 'You pressed SOS.',
@@ -27,6 +27,7 @@ export function SosCountdown({ event }: { event: SosEvent }): ReactElement {
     (now) => Math.max(0, Math.ceil((event.deadline - now) / SECOND_MS)),
     SECOND_MS / 4,
   );
+  const ringSize = useIsCramped() ? 180 : 260;
   useAnnouncement(`Calling for help in ${COUNTDOWN_SECONDS} seconds. Cancel is at the bottom.`);
 
   return (
@@ -34,7 +35,7 @@ export function SosCountdown({ event }: { event: SosEvent }): ReactElement {
       centered
       footer={
         <FooterBar>
-          <Button icon="close" label="Cancel" onPress={cancel} style={styles.cancel} />
+          <Button large icon="close" label="Cancel" onPress={cancel} />
         </FooterBar>
       }
     >
@@ -44,20 +45,22 @@ export function SosCountdown({ event }: { event: SosEvent }): ReactElement {
         </ShadedText>
         <ScoreRing
           tone="high"
-          size={200}
+          size={ringSize}
           value={secondsLeft}
           max={COUNTDOWN_SECONDS}
           summary={`${countOf(secondsLeft, 'second')} left`}
-        />
-        <AppText centered>
-          {CAUSES[event.cause]} At zero, Wristward alerts your carers and opens a text to your
-          contacts.
+        >
+          <AppText variant="countdown" tone="high">
+            {secondsLeft}
+          </AppText>
+        </ScoreRing>
+        <AppText centered variant="button">
+          {CAUSES[event.cause]}
+        </AppText>
+        <AppText centered tone="supporting">
+          At zero, Wristward alerts your carers and opens a text to your contacts.
         </AppText>
       </Card>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  cancel: { minHeight: 88 },
-});

@@ -52,18 +52,23 @@ export function SosOutcome({ event }: { event: SosEvent }): ReactElement {
     >
       <Card wash={isOver ? 'normal' : 'high'}>
         {event.okAt !== undefined && (
-          <ListRow icon="checkmark-circle" tone="normal" title="You said you are OK" />
+          <ListRow
+            variant="headline"
+            icon="checkmark-circle"
+            tone="normal"
+            title="You said you are OK"
+          />
         )}
         <Responders receipt={receipt} />
-        <ListRow {...carersRow(receipt, isCutOff)} />
-        <ListRow {...textRow(event, contacts.length > 0)} />
+        <ListRow variant={isOver ? 'plain' : 'headline'} {...carersRow(receipt, isCutOff)} />
+        <ListRow variant={isOver ? 'plain' : 'headline'} {...textRow(event, contacts.length > 0)} />
       </Card>
       {contacts.map(({ id, name, phone }) => (
         <Card key={id}>
           <ListRow leading={<Avatar name={name} />} title={name} detail={formatPhone(phone)} />
           <Columns>
             <Button
-              variant="danger"
+              variant={isOver ? 'secondary' : 'danger'}
               icon="call"
               label="Call"
               aria-label={`Call ${name}`}

@@ -11,7 +11,7 @@ import { AppText } from '@/components/text/AppText';
 import { templateSchema } from '@/domain/sos/sosMessage';
 import { useSettings, useSettingsChanges } from '@/hooks/account/useSettings';
 import { useSosPreview } from '@/hooks/useSos';
-import { FormPage } from '@/screens/settings/FormPage';
+import { FormPage } from '@/screens/forms/FormPage';
 import { ContactsCard } from '@/screens/sos/ContactsCard';
 import { showToast } from '@/stores/toast';
 

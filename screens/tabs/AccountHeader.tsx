@@ -19,7 +19,7 @@ export function AccountHeader({ title }: { title: string }): ReactElement {
       subtitle={formatDay(useToday(userId), 'EEEE d MMMM')}
       userName={useWearerName(userId)}
       onOpenSettings={() => navigation.navigate('Settings')}
-      actions={
+      action={
         <IconButton
           icon="notifications-outline"
           label="Notifications"

@@ -16,6 +16,16 @@ import { SosFooter } from '@/screens/sos/SosFooter';
 import { WarningBanner } from '@/screens/status/WarningBanner';
 import { AccountHeader } from '@/screens/tabs/AccountHeader';
 
+const BEFORE_PAIRING = {
+  emptyTitle: 'No bracelet is paired with this phone',
+  emptyText: 'Pair one to see your own readings here. The people you follow are in WeCare.',
+};
+
+const BEFORE_MEASURING = {
+  emptyTitle: 'No readings yet – tap Measure now',
+  emptyText: 'Wear the bracelet snugly and sit still. It takes up to a minute.',
+};
+
 export function DashboardScreen(): ReactElement {
   const navigation = useStackNavigation();
   const { userId } = useLogin();
@@ -47,10 +57,12 @@ export function DashboardScreen(): ReactElement {
       }
     >
       <AppText variant="heading">Hello, {name}</AppText>
-      <Row>
-        <ConnectionChip />
-        <BatteryChip percent={battery} />
-      </Row>
+      {isPaired && (
+        <Row>
+          <ConnectionChip />
+          <BatteryChip percent={battery} />
+        </Row>
+      )}
       {unresolvedSosId && (
         <Notice
           tone="high"
@@ -59,12 +71,7 @@ export function DashboardScreen(): ReactElement {
         />
       )}
       <WarningBanner />
-      <Overview
-        wearerId={userId}
-        emptyTitle={
-          isPaired ? 'No readings yet – tap Measure now' : 'No bracelet is paired with this phone'
-        }
-      />
+      <Overview wearerId={userId} {...(isPaired ? BEFORE_MEASURING : BEFORE_PAIRING)} />
     </Page>
   );
 }

@@ -1,26 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { ScoreRing } from '@/components/charts/ScoreRing';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { METRIC_ICONS } from '@/components/icons/metricIcons';
 import { Card } from '@/components/layout/Card';
 import { Columns } from '@/components/layout/Columns';
 import { Page } from '@/components/layout/Page';
-import { AppText } from '@/components/text/AppText';
 import { Disclaimer } from '@/components/text/Disclaimer';
+import { SectionHeading } from '@/components/text/SectionHeading';
 import { TIPS } from '@/data/tips';
-import { chooseTips, type PromptedTip } from '@/domain/insights/tips';
-import { METRIC_FACTS } from '@/domain/metrics';
-import { describeValue } from '@/domain/readings/format';
-import { useUnits } from '@/hooks/account/useSettings';
-import { useLatest, useToday, useTodaysReading } from '@/hooks/readings/useWearer';
-import { useAge } from '@/hooks/useClock';
+import { chooseTips } from '@/domain/insights/tips';
+import { useLatest, useToday } from '@/hooks/readings/useWearer';
 import { useLogin } from '@/hooks/useSession';
-import { useStackNavigation } from '@/navigation/routes';
+import { SevenDaysCard } from '@/screens/readings/SevenDaysCard';
 import { AccountHeader } from '@/screens/tabs/AccountHeader';
-
-const RING_SIZE = 128;
-const SCALES = { mood: 'Higher is brighter', fatigue: 'Higher is more tired' };
+import { ScoreCard } from '@/screens/wellbeing/ScoreCard';
+import { TipCard } from '@/screens/wellbeing/TipCard';
 
 export function WellbeingScreen(): ReactElement {
   const { userId } = useLogin();
@@ -33,7 +26,7 @@ export function WellbeingScreen(): ReactElement {
         <ScoreCard wearerId={userId} metric="mood" />
         <ScoreCard wearerId={userId} metric="fatigue" />
       </Columns>
-      <AppText variant="heading">Tips for today</AppText>
+      <SectionHeading>Tips for today</SectionHeading>
       {tips.map((prompted, index) => (
         <TipCard key={prompted.tip.id} {...prompted} order={index} />
       ))}
@@ -46,53 +39,12 @@ export function WellbeingScreen(): ReactElement {
           />
         </Card>
       )}
+      <SevenDaysCard
+        wearerId={userId}
+        metrics={['mood', 'fatigue']}
+        label="Daily average, last 7 days"
+      />
       <Disclaimer />
     </Page>
-  );
-}
-
-function ScoreCard({
-  wearerId,
-  metric,
-}: {
-  wearerId: string;
-  metric: 'mood' | 'fatigue';
-}): ReactElement {
-  const navigation = useStackNavigation();
-  const reading = useTodaysReading(wearerId, metric);
-  const age = useAge(reading?.takenAt);
-  const { label } = METRIC_FACTS[metric];
-  const score = reading ? Math.round(reading.value) : null;
-  const spoken = reading ? `${label}: ${score} of 100, ${age}` : `${label}: no reading today`;
-
-  return (
-    <Card
-      fill
-      wash="accent"
-      label={label}
-      icon={METRIC_ICONS[metric]}
-      accessibilityLabel={spoken}
-      onPress={() => navigation.navigate('MetricDetail', { wearerId, metric })}
-    >
-      <ScoreRing size={RING_SIZE} value={score} summary={`${label} ring`} />
-      <AppText centered variant="caption" tone="supporting">
-        {age ? `${SCALES[metric]}\n${age}` : 'No reading today'}
-      </AppText>
-    </Card>
-  );
-}
-
-function TipCard({ tip, reading, order }: PromptedTip & { order: number }): ReactElement {
-  const { label, noun } = METRIC_FACTS[tip.metric];
-  const value = describeValue(reading, useUnits());
-  const age = useAge(reading.takenAt);
-
-  return (
-    <Card order={order} label={label} icon={METRIC_ICONS[tip.metric]}>
-      <AppText variant="tip">{tip.text}</AppText>
-      <AppText variant="caption" tone="supporting">
-        Because your {noun} was {value}, {age}.
-      </AppText>
-    </Card>
   );
 }

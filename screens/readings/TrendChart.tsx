@@ -1,14 +1,16 @@
 import { type ReactElement, useMemo } from 'react';
 
+import { Loading } from '@/components/feedback/Loading';
 import { dayAxis } from '@/domain/insights/dayAxis';
 import { figuresByDay } from '@/domain/insights/figures';
-import type { Metric } from '@/domain/metrics';
+import { isDaily, type Metric } from '@/domain/metrics';
 import type { Reading } from '@/domain/reading';
 import type { DaySummary } from '@/domain/readings/daySummary';
 import { formatDay, shiftDay } from '@/domain/time/day';
 import { daysIn, type Period } from '@/domain/time/period';
 import { clockTimeAt } from '@/domain/time/wallClock';
 import { useReadings } from '@/hooks/readings/useReadings';
+import { DailyBars } from '@/screens/readings/DailyBars';
 import { MetricChart } from '@/screens/readings/MetricChart';
 import { Loaded } from '@/screens/status/Loaded';
 
@@ -16,15 +18,17 @@ interface ChartProps {
   wearerId: string;
   metric: Metric;
   period: Period;
+  summaries: DaySummary[];
   summary: string;
 }
 
+export function TrendChart(props: ChartProps): ReactElement {
+  if (props.period.span === 'day') return <DayChart {...props} />;
+  return isDaily(props.metric) ? <DailyBars {...props} /> : <DaysChart {...props} />;
+}
+
 /** A week or month: each day's mean and range. */
-export function DaysChart({
-  period,
-  summaries,
-  ...chart
-}: ChartProps & { summaries: DaySummary[] }): ReactElement {
+function DaysChart({ period, summaries, ...chart }: ChartProps): ReactElement {
   const days = daysIn(period);
   const points = figuresByDay(summaries, chart.metric).map(({ day, mean, min, max }) => ({
     x: days.indexOf(day),
@@ -45,8 +49,12 @@ export function DaysChart({
 }
 
 /** One day: every reading, at its time. */
-export function DayChart(props: ChartProps): ReactElement {
+function DayChart(props: ChartProps): ReactElement {
   const { readings } = useReadings(props.wearerId, props.metric, props.period);
+  // The few readings that the phone holds would be drawn as if they were the whole day.
+  if (readings.status === 'ready' && readings.server === 'awaited') {
+    return <Loading label="Loading readings" />;
+  }
   return (
     <Loaded from={readings}>
       {(newestFirst) => <ReadingsChart {...props} newestFirst={newestFirst} />}

@@ -5,8 +5,8 @@ import { Keyboard } from 'react-native';
 import { SaveBar } from '@/components/forms/SaveBar';
 import { PushedHeader } from '@/components/layout/Header';
 import { Page } from '@/components/layout/Page';
-import { DiscardChangesDialog } from '@/navigation/DiscardChangesDialog';
 import { useStackNavigation } from '@/navigation/routes';
+import { DiscardChangesDialog } from '@/screens/forms/DiscardChangesDialog';
 import { showToast } from '@/stores/toast';
 
 interface FormPageProps<Typed extends FieldValues, Checked> {
