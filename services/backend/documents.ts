@@ -25,7 +25,7 @@ export interface DocumentsApi {
 }
 
 export function createDocumentsApi(
-  { live, rest }: FirebaseClients,
+  { auth, live, rest }: FirebaseClients,
   streams: Streams,
   services: BackendServices,
 ): DocumentsApi {
@@ -35,12 +35,14 @@ export function createDocumentsApi(
   // The SDK holds a write until the server answers. A retry waits on that same write,
   // or a long outage would pile up copies of it in front of the next SOS.
   function startOnce(path: string, content: string, start: () => Promise<void>): Promise<void> {
-    const held = pending.get(path);
+    // The SDK sends a write only while whoever made it is signed in, even if that was nobody.
+    const key = `${auth.currentUser?.uid}:${path}`;
+    const held = pending.get(key);
     if (held?.content === content) return held.written;
     const written = start()
       .catch(throwAsFailure)
-      .finally(() => pending.get(path)?.written === written && pending.delete(path));
-    pending.set(path, { content, written });
+      .finally(() => pending.get(key)?.written === written && pending.delete(key));
+    pending.set(key, { content, written });
     return written;
   }
 

@@ -1,4 +1,4 @@
-import { keyBy, union, without } from 'es-toolkit/array';
+import { keyBy, without } from 'es-toolkit/array';
 import { omit, pick } from 'es-toolkit/object';
 import { z } from 'zod';
 
@@ -77,7 +77,7 @@ export async function openSyncedCollection<Item extends object>(
 
   function change(items: Record<string, Item>, ids: string[]): Promise<void> {
     const now = state.getState();
-    const written = state.set({ ...now, items, queued: union(now.queued, ids) });
+    const written = state.set({ ...now, items, queued: [...without(now.queued, ...ids), ...ids] });
     void loop.run();
     return written;
   }
