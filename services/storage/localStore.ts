@@ -2,12 +2,15 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { parseJson } from '@/domain/parseJson';
+import { SECOND_MS } from '@/domain/time/durations';
 import { createSerial } from '@/services/async/serial';
+import type { Unsubscribe } from '@/services/async/signal';
 import type { Store } from '@/services/async/store';
 import type { Services } from '@/services/ports/services';
 
 const PHONE_FORMAT = 1;
 const SET_ASIDE = 'setAside/';
+const REWRITE_MS = 10 * SECOND_MS;
 
 export interface Stored<Value> extends Store<Value> {
   /** Takes effect at once, so a full disk stops no alert. Resolves after the write was tried. */
@@ -15,7 +18,7 @@ export interface Stored<Value> extends Store<Value> {
 }
 
 export interface StorageHealth {
-  /** Why something is held only in memory. Each later write tries it again. */
+  /** Why something is held only in memory. It is tried again until it is on disk. */
   writeError: unknown;
   setAsideCount: number;
 }
@@ -32,6 +35,7 @@ export interface LocalStore {
   flush(): Promise<boolean>;
   /** Nothing that is set afterwards is written. */
   close(): Promise<void>;
+  remove(name: string): Promise<void>;
   /** Leaves just these values, and what was set aside. */
   keepOnly(values: Record<string, unknown>): Promise<void>;
   erase(): Promise<void>;
@@ -50,9 +54,11 @@ export function createLocalStore(
   const unwritten = new Map<string, () => string>();
   const health = createStore<StorageHealth>(() => ({ writeError: undefined, setAsideCount: 0 }));
   let isClosed = false;
+  let cancelRewrite: Unsubscribe | undefined;
 
   function flush(): Promise<boolean> {
     return inTurn(async () => {
+      cancelRewrite?.();
       let writeError: unknown;
       for (const [name, content] of [...unwritten]) {
         try {
@@ -62,6 +68,7 @@ export function createLocalStore(
           writeError = error;
         }
       }
+      if (writeError !== undefined && !isClosed) cancelRewrite = clock.after(REWRITE_MS, flush);
       health.setState({ writeError });
       return writeError === undefined;
     });
@@ -78,8 +85,12 @@ export function createLocalStore(
     return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
   }
 
+  function remove(name: string): Promise<void> {
+    return storage.removeItem(prefix + name);
+  }
+
   async function removeWhere(test: (name: string) => boolean): Promise<void> {
-    for (const name of (await names()).filter(test)) await storage.removeItem(prefix + name);
+    for (const name of (await names()).filter(test)) await remove(name);
   }
 
   async function countSetAside(): Promise<void> {
@@ -100,7 +111,7 @@ export function createLocalStore(
     if (parsed.success) return parsed.data;
 
     await setAside(`${name}/${clock.now()}`, content);
-    if (await flush()) await storage.removeItem(prefix + name);
+    if (await flush()) await remove(name);
     return undefined;
   }
 
@@ -110,6 +121,7 @@ export function createLocalStore(
     setAside,
     countSetAside,
     flush,
+    remove,
     async open(name, schema, initial) {
       const first = (await read(name, schema)) ?? initial;
       const store = createStore(() => first);
