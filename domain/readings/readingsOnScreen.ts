@@ -17,10 +17,11 @@ function syncedReadings(day: StoredDay, metric: Metric): Reading[] {
 
 /** Whether the phone's own rows add up to the day's summary, so that none need be fetched. */
 export function holdsAllReadings(day: StoredDay, metric: Metric): boolean {
-  const rest = addTallies([
-    tallyFor(day.summary, metric),
-    tallyOf(syncedReadings(day, metric), -1),
-  ]);
+  const synced = syncedReadings(day, metric);
+  const daily = day.summary.daily[metric];
+  if (daily) return synced.some(({ takenAt }) => takenAt === daily.takenAt);
+
+  const rest = addTallies([tallyFor(day.summary, metric), tallyOf(synced, -1)]);
   return Object.values(rest.values).every((times) => times === 0);
 }
 

@@ -51,6 +51,10 @@ export function rowCount({ rows, queue }: StoredDay): number {
   return Object.keys(rows).length + Object.keys(queue.adds).length;
 }
 
+export function hasSyncedReadings({ rows }: StoredDay): boolean {
+  return Object.values(rows).some(isReading);
+}
+
 export function rowIn({ rows, queue }: StoredDay, id: string): Row | undefined {
   const deleted = queue.deletes[id];
   return deleted ? tombstoneOf(deleted) : (queue.adds[id] ?? rows[id]);
@@ -75,20 +79,24 @@ export function withDeleted(day: StoredDay, reading: Reading): StoredDay {
 }
 
 /** A day with a queue keeps its summary: the server's may or may not count what is queued. */
-export function withRefreshed(day: StoredDay, summary: DaySummary): StoredDay {
-  const isNewer = summary.revision > day.summary.revision;
-  return isNewer && queuedCount(day) === 0 ? { ...day, summary } : day;
+export function isRefreshedBy(day: StoredDay, summary: DaySummary): boolean {
+  return summary.revision > day.summary.revision && queuedCount(day) === 0;
+}
+
+export function withRefreshed(day: StoredDay, summary: DaySummary, tombstones: Row[]): StoredDay {
+  if (!isRefreshedBy(day, summary)) return day;
+  return { ...day, summary, rows: { ...day.rows, ...byId(tombstones) } };
 }
 
 export interface Upload {
   sent: DayQueue;
-  /** What the server now holds at the ids of the adds. */
-  stored: Row[];
+  /** What the server now holds at the ids of the adds, and any other rows learnt of. */
+  rows: Row[];
   summary: DaySummary;
 }
 
-export function withUploaded(day: StoredDay, { sent, stored, summary }: Upload): StoredDay {
-  const ofThisDay = stored.filter((row) => row.day === summary.day);
+export function withUploaded(day: StoredDay, { sent, rows, summary }: Upload): StoredDay {
+  const ofThisDay = rows.filter((row) => row.day === summary.day);
   const tombstones = Object.values(sent.deletes).map(tombstoneOf);
   return {
     summary,

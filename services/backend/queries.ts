@@ -44,6 +44,7 @@ export interface Queries {
   readings(wearerId: string, page: ReadingsPage): Promise<Reading[]>;
   newestReading(wearerId: string, metric: Metric): Promise<Reading | undefined>;
   rows(wearerId: string, ids: string[]): Promise<Row[]>;
+  tombstones(wearerId: string, day: Day): Promise<Row[]>;
   unreadAlerts(userId: string): Promise<Alert[]>;
 }
 
@@ -89,6 +90,11 @@ export function createQueries(db: Firestore, services: BackendServices): Queries
       );
       return (await Promise.all(lookUps)).flat();
     },
+    tombstones: (wearerId, day) =>
+      fetchAll(rowSchema, paths.readings(wearerId), [
+        where('deleted', '==', true),
+        where('day', '==', day),
+      ]),
     unreadAlerts: (userId) =>
       fetchAll(alertSchema, paths.alerts(userId), [
         where('read', '==', false),

@@ -18,8 +18,8 @@ export interface ReadingWrites {
   reviseLatest(
     userId: string,
     readingIds: string[],
-    revise: (current: Latest | undefined, rows: Row[]) => Latest,
-  ): Promise<{ latest: Latest; rows: Row[] }>;
+    revise: (current: Latest | undefined, rows: Row[]) => Promise<Latest>,
+  ): Promise<Latest>;
 }
 
 export function createReadingWrites(db: Firestore, services: BackendServices): ReadingWrites {
@@ -59,9 +59,9 @@ export function createReadingWrites(db: Firestore, services: BackendServices): R
             ...readingIds.map((id) => transaction.get(doc(db, paths.readings(userId), id))),
           ]);
           const rows = parse(rowSchema, stored);
-          const latest = revise(parse(latestSchema, [current])[0], rows);
+          const latest = await revise(parse(latestSchema, [current])[0], rows);
           transaction.set(ref, { ...latest, format });
-          return { latest, rows };
+          return latest;
         }),
       ),
   };

@@ -1,12 +1,15 @@
 import { omit } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
-import { isReading } from '@/domain/reading';
+import { type DaySummary, daySummarySchema } from '@/domain/readings/daySummary';
 import {
   emptyDay,
+  hasSyncedReadings,
   queuedCount,
   type StoredDay,
   storedDaySchema,
+  summaryOnScreen,
   withoutSyncedReadings,
 } from '@/domain/readings/storedDay';
 import { type Day, daySchema, shiftDay } from '@/domain/time/day';
@@ -19,12 +22,17 @@ import type { Unsent } from '@/services/sync/queue';
 const DAYS_OF_ROWS_KEPT = 8;
 const DAY_PREFIX = 'day/';
 
+/** A day that has nothing to send is marked with its summary. */
+const markSchema = z.union([z.literal('queued'), daySummarySchema]);
+type Mark = z.infer<typeof markSchema>;
+
 /** The days that hold readings. It spares a start, or a save, from opening any other day. */
-const indexSchema = z.record(daySchema, z.enum(['queued', 'synced']));
-type DayIndex = z.infer<typeof indexSchema>;
+const indexSchema = z.record(daySchema, markSchema);
 
 export interface DayStore {
   read(day: Day): Promise<StoredDay>;
+  /** As on screen. It opens no rows unless the day has a queue. */
+  summary(day: Day): Promise<DaySummary>;
   change(day: Day, revise: (stored: StoredDay) => StoredDay): Promise<void>;
   onChange: Signal<Day>['on'];
   /** Newest first. */
@@ -35,8 +43,13 @@ export interface DayStore {
   unsent(): Promise<Unsent>;
 }
 
+function markOf(stored: StoredDay): Mark | undefined {
+  if (queuedCount(stored) > 0) return 'queued';
+  return hasSyncedReadings(stored) ? stored.summary : undefined;
+}
+
 export async function openDayStore(local: LocalStore): Promise<DayStore> {
-  const index = await local.open<DayIndex | null>('days', indexSchema, null);
+  const index = await local.open<Record<Day, Mark> | null>('days', indexSchema, null);
   const opened = new Map<Day, Promise<Stored<StoredDay>>>();
   const changes = createSignal<Day>();
   const inTurn = createSerial();
@@ -49,10 +62,36 @@ export async function openDayStore(local: LocalStore): Promise<DayStore> {
     );
   }
 
+  function marks(): Record<Day, Mark> {
+    return index.getState() ?? {};
+  }
+
+  function isQueued(day: Day): boolean {
+    return marks()[day] === 'queued';
+  }
+
+  function markedDays(): Day[] {
+    return Object.keys(marks()).sort().reverse();
+  }
+
+  async function setMark(day: Day, mark: Mark | undefined): Promise<void> {
+    if (isEqual(marks()[day], mark)) return;
+    await index.set(mark ? { ...marks(), [day]: mark } : omit(marks(), [day]));
+  }
+
+  // The day is right and its mark may not be: a nearly full disk can take one and refuse the other.
+  async function load(day: Day): Promise<Stored<StoredDay>> {
+    const file = await local.open(DAY_PREFIX + day, storedDaySchema, emptyDay(day));
+    if (isQueued(day)) return file;
+    await setMark(day, markOf(file.getState()));
+    if (isQueued(day)) changes.emit(day);
+    return file;
+  }
+
   function open(day: Day): Promise<Stored<StoredDay>> {
     let file = opened.get(day);
     if (!file) {
-      file = local.open(DAY_PREFIX + day, storedDaySchema, emptyDay(day));
+      file = load(day);
       file.catch(() => opened.delete(day));
       opened.set(day, file);
     }
@@ -63,18 +102,6 @@ export async function openDayStore(local: LocalStore): Promise<DayStore> {
     return (await open(day)).getState();
   }
 
-  async function mark(day: Day, state: DayIndex[Day] | undefined): Promise<void> {
-    const marks = index.getState() ?? {};
-    if (marks[day] !== state)
-      await index.set(state ? { ...marks, [day]: state } : omit(marks, [day]));
-  }
-
-  function daysMarked(...states: DayIndex[Day][]): Day[] {
-    const marks = Object.entries(index.getState() ?? {});
-    const days = marks.filter(([, state]) => states.includes(state)).map(([day]) => day);
-    return days.sort().reverse();
-  }
-
   // The app can be killed between any two writes. In this order, no queue goes unmarked.
   function change(day: Day, revise: (stored: StoredDay) => StoredDay): Promise<void> {
     return inTurn(async () => {
@@ -82,29 +109,32 @@ export async function openDayStore(local: LocalStore): Promise<DayStore> {
       const next = revise(file.getState());
       if (next === file.getState()) return;
 
-      const hasQueue = queuedCount(next) > 0;
-      if (hasQueue) await mark(day, 'queued');
+      const mark = markOf(next);
+      if (mark === 'queued') await setMark(day, mark);
       await file.set(next);
-      if (!hasQueue)
-        await mark(day, Object.values(next.rows).some(isReading) ? 'synced' : undefined);
+      await setMark(day, mark);
       changes.emit(day);
     });
   }
 
   return {
     read,
+    async summary(day) {
+      const mark = marks()[day];
+      return mark && mark !== 'queued' ? mark : summaryOnScreen(await read(day));
+    },
     change,
     onChange: changes.on,
-    daysWithReadings: () => daysMarked('queued', 'synced'),
-    queuedDays: () => daysMarked('queued'),
+    daysWithReadings: markedDays,
+    queuedDays: () => markedDays().filter(isQueued),
     async dropOldRows(today) {
       const oldestKept = shiftDay(today, -DAYS_OF_ROWS_KEPT);
-      const tooOld = daysMarked('synced').filter((day) => day < oldestKept);
+      const tooOld = markedDays().filter((day) => day < oldestKept && !isQueued(day));
       for (const day of tooOld) await change(day, withoutSyncedReadings);
     },
     async unsent() {
       const unsent: Unsent = { count: 0, values: {} };
-      for (const day of daysMarked('queued')) {
+      for (const day of markedDays().filter(isQueued)) {
         const stored = await read(day);
         unsent.count += queuedCount(stored);
         unsent.values[DAY_PREFIX + day] = { ...emptyDay(day), queue: stored.queue };

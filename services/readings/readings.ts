@@ -2,7 +2,14 @@ import { groupBy } from 'es-toolkit/array';
 
 import { type Reading, readingId } from '@/domain/reading';
 import type { DaySummary } from '@/domain/readings/daySummary';
-import { type StoredDay, withAdded, withDeleted, withRefreshed } from '@/domain/readings/storedDay';
+import {
+  hasSyncedReadings,
+  isRefreshedBy,
+  type StoredDay,
+  withAdded,
+  withDeleted,
+  withRefreshed,
+} from '@/domain/readings/storedDay';
 import type { Day } from '@/domain/time/day';
 import type { AccountScope } from '@/services/account/accountScope';
 import type { Settings } from '@/services/account/settings';
@@ -13,11 +20,13 @@ import { openLatestStore, type OwnLatest } from '@/services/readings/latestStore
 import type { Queue } from '@/services/sync/queue';
 import { type ReadingSync, startReadingSync } from '@/services/sync/readingSync';
 
-/** The wearer's own readings. Nothing here waits on the network except `flush`. */
+/** The wearer's own readings. Only `flush` and `keepSummaries` wait on the network. */
 export interface Readings extends Queue, ReadingSync {
   latest: Store<OwnLatest>;
   daysWithReadings(): Day[];
   storedDays(days: Day[]): Promise<StoredDay[]>;
+  /** As on screen, and much cheaper than the days themselves. */
+  summaries(days: Day[]): Promise<DaySummary[]>;
   onDayChange: Signal<Day>['on'];
   add(readings: Reading[]): Promise<void>;
   remove(reading: Reading): Promise<void>;
@@ -40,6 +49,20 @@ export async function openReadings(scope: AccountScope, settings: Settings): Pro
   const days = await openDayStore(local);
   const latest = await openLatestStore(local, days);
 
+  // The app may have been killed after writing a day and before writing `latest`.
+  const [newestQueued] = days.queuedDays();
+  if (newestQueued) latest.applyQueue(newestQueued).catch(reportError);
+
+  async function keepSummary(summary: DaySummary): Promise<void> {
+    const { day } = summary;
+    if (summary.revision <= (await days.summary(day)).revision) return;
+    const held = await days.read(day);
+    if (!isRefreshedBy(held, summary)) return;
+    // Another phone has changed the day, and may have deleted rows that this one holds.
+    const tombstones = hasSyncedReadings(held) ? await backend.queries.tombstones(userId, day) : [];
+    await days.change(day, (stored) => withRefreshed(stored, summary, tombstones));
+  }
+
   scope.onClose(
     backend.feeds.latest(userId)(([published]) => latest.receive(published).catch(reportError)),
   );
@@ -50,23 +73,22 @@ export async function openReadings(scope: AccountScope, settings: Settings): Pro
     latest: latest.state,
     daysWithReadings: days.daysWithReadings,
     storedDays: (wanted) => Promise.all(wanted.map(days.read)),
+    summaries: (wanted) => Promise.all(wanted.map(days.summary)),
     onDayChange: days.onChange,
     async add(readings) {
       for (const [day, ofDay] of Object.entries(groupBy(readings, (reading) => reading.day))) {
         await days.change(day, (stored) => withAdded(stored, ofDay));
+        await latest.applyQueue(day);
       }
-      await latest.add(readings);
     },
-    async remove(chosen) {
-      for (const reading of withDependants(chosen)) {
-        await days.change(reading.day, (stored) => withDeleted(stored, reading));
-        await latest.remove(reading);
-      }
+    async remove(reading) {
+      await days.change(reading.day, (stored) =>
+        withDependants(reading).reduce(withDeleted, stored),
+      );
+      await latest.applyQueue(reading.day);
     },
     async keepSummaries(summaries) {
-      for (const summary of summaries) {
-        await days.change(summary.day, (stored) => withRefreshed(stored, summary));
-      }
+      for (const summary of summaries) await keepSummary(summary);
     },
   };
 }

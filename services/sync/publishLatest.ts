@@ -1,30 +1,51 @@
 import { compact, uniq } from 'es-toolkit/array';
 
 import { isReading, type Reading, type Row } from '@/domain/reading';
-import { type Latest, newestPerMetric, newestTakenAt } from '@/domain/readings/latest';
+import {
+  type Latest,
+  type LatestReadings,
+  newestPerMetric,
+  newestTakenAt,
+} from '@/domain/readings/latest';
 import { quietAfter } from '@/domain/schedule';
 import type { AccountScope } from '@/services/account/accountScope';
 import type { SettingsState } from '@/services/account/settings';
 
 /** Brings what carers follow up to date, after `added` and `deleted` have reached the server. */
-export async function publishLatest(
-  scope: AccountScope,
+export function publishLatest(
+  { backend, clock, userId, email }: AccountScope,
   settings: SettingsState,
   added: Reading[],
   deleted: Reading[],
 ): Promise<Latest> {
-  const { backend, clock, userId, email } = scope;
-  const deletedIds = new Set(deleted.map(({ id }) => id));
-  const isKept = ({ id }: Reading): boolean => !deletedIds.has(id);
+  const candidates = Object.values(newestPerMetric(added));
+  const speaksForWearer = settings.device !== undefined || added.length > 0;
 
-  function revise(current: Latest | undefined, rows: Row[]): Latest {
-    const held = Object.values(current?.readings ?? {}).filter(isKept);
-    const readings = newestPerMetric([...held, ...rows.filter(isReading)]);
+  // Asked after `latest` is read, so that another phone's change meanwhile makes it ask again.
+  async function newestReadings(held: LatestReadings, rows: Row[]): Promise<LatestReadings> {
+    const stored = rows.filter(isReading);
+    const deletedSince = candidates.filter(({ id }) => !stored.some((row) => row.id === id));
+    const inDoubt = uniq([...deleted, ...deletedSince].map(({ metric }) => metric));
+    const found = await Promise.all(
+      inDoubt.map((metric) => backend.queries.newestReading(userId, metric)),
+    );
+    const sure = [...Object.values(held), ...stored].filter(
+      ({ metric }) => !inDoubt.includes(metric),
+    );
+    return newestPerMetric([...sure, ...compact(found)]);
+  }
+
+  async function revise(current: Latest | undefined, rows: Row[]): Promise<Latest> {
+    const revision = (current?.revision ?? 0) + 1;
+    const readings = await newestReadings(current?.readings ?? {}, rows);
+    // A phone without the bracelet would make a silent wearer look freshly synced.
+    if (current && !speaksForWearer) return { ...current, revision, readings };
+
     const newest = newestTakenAt(readings);
     const now = clock.now();
     return {
       userId,
-      revision: (current?.revision ?? 0) + 1,
+      revision,
       readings,
       displayName: settings.user?.displayName ?? email,
       battery: settings.device?.battery,
@@ -35,20 +56,6 @@ export async function publishLatest(
     };
   }
 
-  const replacements = await Promise.all(
-    uniq(deleted.map(({ metric }) => metric)).map((metric) =>
-      backend.queries.newestReading(userId, metric),
-    ),
-  );
-  const candidates = Object.values(
-    newestPerMetric([...added.filter(isKept), ...compact(replacements)]),
-  );
   const candidateIds = candidates.map(({ id }) => id);
-  const { latest, rows } = await backend.readings.reviseLatest(userId, candidateIds, revise);
-
-  const deletedElsewhere = candidates.filter(({ id }) =>
-    rows.some((row) => row.id === id && !isReading(row)),
-  );
-  if (deletedElsewhere.length === 0) return latest;
-  return publishLatest(scope, settings, added, [...deleted, ...deletedElsewhere]);
+  return backend.readings.reviseLatest(userId, candidateIds, revise);
 }

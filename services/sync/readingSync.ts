@@ -33,14 +33,15 @@ export function startReadingSync(
   days: DayStore,
   latest: LatestStore,
 ): ReadingSync {
-  const { backend, userId } = scope;
+  const { backend, clock, userId } = scope;
   const loop = createRetryLoop(scope, syncAll);
   let isAnnouncementDue = false;
 
   async function afterPublishing(published: Latest): Promise<void> {
-    const { lastSyncAt, utcOffsetMin } = published;
+    const { lastSyncAt } = published;
+    const now = clock.now();
     await latest.receive(published);
-    await days.dropOldRows(dayAt(lastSyncAt, utcOffsetMin));
+    await days.dropOldRows(dayAt(now, clock.zone(now)));
 
     const { device } = settings.state.getState();
     if (device && lastSyncAt - (device.lastSyncAt ?? 0) >= DEVICE_SYNC_TIME_STEP_MS) {
@@ -50,17 +51,22 @@ export function startReadingSync(
 
   // The phone's copy changes only at the end, so a pass that fails is simply run again.
   async function syncDay(day: Day): Promise<void> {
-    const sent = (await days.read(day)).queue;
+    const before = await days.read(day);
+    const sent = before.queue;
     const deleted = Object.values(sent.deletes);
 
-    const stored = await uploadReadings(scope, day, Object.values(sent.adds));
+    const { stored, batchCount } = await uploadReadings(scope, day, Object.values(sent.adds));
     for (const reading of deleted) await backend.readings.remove(reading);
     const [published, summary] = await Promise.all([
       publishLatest(scope, settings.state.getState(), stored.filter(isReading), deleted),
       backend.queries.summary(userId, day),
     ]);
+    // A write that this pass cannot account for may be a deletion on another phone.
+    const isAccountedFor = summary.revision === before.summary.revision + batchCount;
+    const tombstones = isAccountedFor ? [] : await backend.queries.tombstones(userId, day);
 
-    await days.change(day, (current) => withUploaded(current, { sent, stored, summary }));
+    const rows = [...stored, ...tombstones];
+    await days.change(day, (current) => withUploaded(current, { sent, rows, summary }));
     await afterPublishing(published);
   }
 
@@ -88,7 +94,6 @@ export function startReadingSync(
     void loop.run();
   }
 
-  // A phone without the bracelet would make a silent wearer look freshly synced.
   function announceIfPaired(): void {
     if (settings.state.getState().device) announce();
   }

@@ -8,17 +8,27 @@ import type { AccountScope } from '@/services/account/accountScope';
 // One commit may make 500 increments to a document, and blood pressure makes two a reading.
 const READINGS_PER_BATCH = 240;
 
-/** Resolves to what the server holds at the readings' ids, which may be an earlier copy or a tombstone. */
+interface Uploaded {
+  /** What the server holds at the readings' ids, which may be an earlier copy or a tombstone. */
+  stored: Row[];
+  /** Each acknowledged batch has raised the summary's revision by one. */
+  batchCount: number;
+}
+
 export async function uploadReadings(
   { backend, clock, local, userId }: AccountScope,
   day: Day,
   readings: Reading[],
-): Promise<Row[]> {
+): Promise<Uploaded> {
+  const waiting = chunk(readings, READINGS_PER_BATCH);
+  let batchCount = 0;
+
   async function send(batch: Reading[]): Promise<Row[]> {
     const syncedAt = clock.now();
     const synced = batch.map((reading) => ({ ...reading, syncedAt }));
     try {
       await backend.readings.add(userId, day, synced);
+      batchCount += 1;
       return synced;
     } catch (error) {
       if (isFailure(error, 'refused')) return sendWhatIsMissing(batch);
@@ -26,10 +36,9 @@ export async function uploadReadings(
     }
   }
 
-  async function sendInBatches(all: Reading[], size: number): Promise<Row[]> {
-    const stored: Row[] = [];
-    for (const batch of chunk(all, size)) stored.push(...(await send(batch)));
-    return stored;
+  async function sendInTurn(batches: Reading[][]): Promise<Row[]> {
+    const batch = batches.shift();
+    return batch ? [...(await send(batch)), ...(await sendInTurn(batches))] : [];
   }
 
   async function sendWhatIsMissing(refused: Reading[]): Promise<Row[]> {
@@ -44,16 +53,23 @@ export async function uploadReadings(
     if (present.length === 0) return isolateCulprit(refused);
 
     const kept = present.flatMap(({ id }) => foundById[id] ?? []);
-    return [...kept, ...(await sendInBatches(missing, READINGS_PER_BATCH))];
+    return missing.length > 0 ? [...kept, ...(await send(missing))] : kept;
   }
 
   // No resend explains the refusal, so the rules object to a reading itself.
   async function isolateCulprit(refused: Reading[]): Promise<Row[]> {
-    if (refused.length > 1) return sendInBatches(refused, Math.ceil(refused.length / 2));
+    if (refused.length > 1) return sendInTurn(chunk(refused, Math.ceil(refused.length / 2)));
     for (const reading of refused)
       await local.setAside(`readings/${reading.id}`, JSON.stringify(reading));
     return [];
   }
 
-  return sendInBatches(readings, READINGS_PER_BATCH);
+  try {
+    // Two at a time and no more, or on a slow uplink all would miss their deadline together.
+    const stored = await Promise.all([sendInTurn(waiting), sendInTurn(waiting)]);
+    return { stored: stored.flat(), batchCount };
+  } finally {
+    // When one fails the other stops, since the next pass starts over.
+    waiting.splice(0);
+  }
 }
