@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
+import { createSignal } from '@/services/async/signal';
+
 const LOOPBACK = '127.0.0.1';
 
 export interface ProxyOptions {
@@ -15,6 +17,7 @@ export interface NetworkProxy {
   loseReplies(): void;
   /** Nothing passes either way, and neither end is told. */
   goSilent(): void;
+  nextLoss(): Promise<void>;
   /** Traffic passes again, except on connections that have lost some: those stay silent. */
   recover(): void;
   /** Ends the connections that have lost traffic, so that both ends notice. */
@@ -27,6 +30,7 @@ type Direction = 'requests' | 'replies';
 export async function startProxy({ targetPort, roundTripMs }: ProxyOptions): Promise<NetworkProxy> {
   const sockets = new Set<Socket>();
   const broken = new Set<Socket>();
+  const losses = createSignal();
   let lost: Direction[] = [];
 
   // Node runs timers of equal length in the order they were set.
@@ -39,7 +43,8 @@ export async function startProxy({ targetPort, roundTripMs }: ProxyOptions): Pro
     sockets.add(from);
     from.on('data', (bytes) => {
       if (lost.includes(direction)) broken.add(from);
-      if (!broken.has(from)) afterTravelling(() => to.writable && to.write(bytes));
+      if (broken.has(from)) losses.emit();
+      else afterTravelling(() => to.writable && to.write(bytes));
     });
     from.on('error', () => to.destroy());
     from.on('close', () => {
@@ -60,6 +65,7 @@ export async function startProxy({ targetPort, roundTripMs }: ProxyOptions): Pro
     port: (listener.address() as AddressInfo).port,
     loseReplies: () => void (lost = ['replies']),
     goSilent: () => void (lost = ['requests', 'replies']),
+    nextLoss: () => new Promise((resolve) => losses.on(resolve)),
     recover: () => void (lost = []),
     hangUp: () => broken.forEach((socket) => socket.destroy()),
     async close() {
