@@ -30,7 +30,7 @@ export function createAdmin(projectId: string) {
   function write(documents: Record<string, object>): Promise<void> {
     const batch = writeBatch(db);
     for (const [path, fields] of Object.entries(documents)) {
-      batch.set(doc(db, path), { ...fields, format: SERVER_FORMAT });
+      batch.set(doc(db, path), { format: SERVER_FORMAT, ...fields });
     }
     return batch.commit();
   }
