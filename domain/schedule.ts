@@ -63,8 +63,7 @@ export function nextRunAt(
   zone: Zone,
 ): number | undefined {
   if (!schedule.enabled) return undefined;
-  const wasClockSetBack = lastRunAt > now;
-  const dueAt = wasClockSetBack ? now : lastRunAt + schedule.intervalMin * MINUTE_MS;
+  const dueAt = lastRunAt + schedule.intervalMin * MINUTE_MS;
   return skipQuietHours(schedule, Math.max(dueAt, now), zone);
 }
 
@@ -72,8 +71,12 @@ export function nextRunAt(
 export function quietAfter(schedule: Schedule, newestTakenAt: number, zone: Zone): number {
   if (!schedule.enabled) return newestTakenAt + UNSCHEDULED_SILENCE_MS;
   let at = newestTakenAt;
-  for (let minute = 0; minute < MISSED_RUNS_BEFORE_WORRY * schedule.intervalMin; minute += 1) {
-    at = skipQuietHours(schedule, at, zone) + MINUTE_MS;
+  let remainingMs = MISSED_RUNS_BEFORE_WORRY * schedule.intervalMin * MINUTE_MS;
+  while (remainingMs > 0) {
+    at = skipQuietHours(schedule, at, zone);
+    const stepMs = Math.min(remainingMs, MINUTE_MS - (at % MINUTE_MS));
+    at += stepMs;
+    remainingMs -= stepMs;
   }
   return at;
 }

@@ -51,7 +51,8 @@ export function createFrameReader(
   onBadLine: () => void,
 ): (packet: Uint8Array) => void {
   const decoder = new TextDecoder();
-  const line = new Uint8Array(MAX_LINE_BYTES);
+  // One more byte, for the carriage return that may end a line.
+  const line = new Uint8Array(MAX_LINE_BYTES + 1);
   let length = 0;
 
   function readLine(text: string): void {
@@ -63,7 +64,7 @@ export function createFrameReader(
   }
 
   function endLine(): void {
-    const lineLength = length;
+    const lineLength = line[length - 1] === CARRIAGE_RETURN ? length - 1 : length;
     length = 0;
     if (lineLength > MAX_LINE_BYTES) onBadLine();
     else readLine(decoder.decode(line.subarray(0, lineLength)));
@@ -72,8 +73,8 @@ export function createFrameReader(
   return (packet) => {
     for (const byte of packet) {
       if (byte === LINE_FEED) endLine();
-      else if (byte !== CARRIAGE_RETURN) {
-        if (length < MAX_LINE_BYTES) line[length] = byte;
+      else {
+        if (length < line.length) line[length] = byte;
         length += 1;
       }
     }

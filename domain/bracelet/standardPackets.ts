@@ -10,6 +10,8 @@ const MMHG_PER_KPA = 7.50062;
 const DOUBTFUL_MEASUREMENT_BITS = [6, 10, 11, 12, 13, 14, 15];
 const DOUBTFUL_SENSOR_BITS = [1, 3, 7, 11, 13, 14, 15];
 
+/** Turns a device's local date and time into a moment. */
+type ToMoment = (wallClock: number) => number;
 type Details = Pick<BraceletFrame, 'ts' | 'stored'> & { value2?: number };
 
 function hasBit(flags: number, bit: number): boolean {
@@ -21,9 +23,9 @@ function reading(metric: Metric, value: number | undefined, details?: Details): 
 }
 
 /** A dated packet comes from the device's memory. An undated one is live. */
-function dated(wallClock: number | undefined, zone: Zone): Details {
+function dated(wallClock: number | undefined, toMoment: ToMoment): Details {
   if (wallClock === undefined) return {};
-  return { ts: momentOfWallClock(wallClock, zone) / SECOND_MS, stored: true };
+  return { ts: toMoment(wallClock) / SECOND_MS, stored: true };
 }
 
 function heartRate(packet: PacketReader): BraceletFrame[] {
@@ -33,14 +35,14 @@ function heartRate(packet: PacketReader): BraceletFrame[] {
   return isOffSkin ? [] : reading('hr', bpm);
 }
 
-function bloodPressure(packet: PacketReader, zone: Zone): BraceletFrame[] {
+function bloodPressure(packet: PacketReader, toMoment: ToMoment): BraceletFrame[] {
   const flags = packet.uint8();
   const isKpa = hasBit(flags, 0);
   const [systolic, diastolic] = [packet.sfloat(), packet.sfloat(), packet.sfloat()].map(
     (pressure) =>
       isKpa && pressure !== undefined ? Math.round(pressure * MMHG_PER_KPA) : pressure,
   );
-  const when = dated(hasBit(flags, 1) ? packet.dateTime() : undefined, zone);
+  const when = dated(hasBit(flags, 1) ? packet.dateTime() : undefined, toMoment);
   const pulse = hasBit(flags, 2) ? packet.sfloat() : undefined;
   return [
     ...reading('bp', systolic, { ...when, value2: diastolic }),
@@ -61,13 +63,13 @@ function isDoubtful(
   );
 }
 
-function oximeterSpot(packet: PacketReader, zone: Zone): BraceletFrame[] {
+function oximeterSpot(packet: PacketReader, toMoment: ToMoment): BraceletFrame[] {
   const flags = packet.uint8();
   const [spo2, pulse] = [packet.sfloat(), packet.sfloat()];
   const wallClock = hasBit(flags, 0) ? packet.dateTime() : undefined;
   if (isDoubtful(packet, hasBit(flags, 1), hasBit(flags, 2))) return [];
   const isClockUnset = hasBit(flags, 4);
-  const when = dated(isClockUnset ? undefined : wallClock, zone);
+  const when = dated(isClockUnset ? undefined : wallClock, toMoment);
   return [...reading('spo2', spo2, when), ...reading('hr', pulse, when)];
 }
 
@@ -91,7 +93,7 @@ function battery(packet: PacketReader): BraceletFrame[] {
 }
 
 interface StandardCharacteristic {
-  decode(packet: PacketReader, zone: Zone): BraceletFrame[];
+  decode(packet: PacketReader, toMoment: ToMoment): BraceletFrame[];
   metrics: Metric[];
   /** A `stream` sends about once a second, a `notify` when it has something, a `read` never. */
   delivery: 'stream' | 'notify' | 'read';
@@ -110,10 +112,12 @@ export const STANDARD: Partial<Record<Characteristic, StandardCharacteristic>> =
 export function decodeStandardPacket(
   characteristic: Characteristic,
   packet: Uint8Array,
+  now: number,
   zone: Zone,
 ): BraceletFrame[] {
+  const toMoment: ToMoment = (wallClock) => momentOfWallClock(wallClock, zone, now);
   try {
-    return STANDARD[characteristic]?.decode(new PacketReader(packet), zone) ?? [];
+    return STANDARD[characteristic]?.decode(new PacketReader(packet), toMoment) ?? [];
   } catch (error) {
     if (error instanceof RangeError) return [];
     throw error;

@@ -31,7 +31,8 @@ function meets({ value, status }: Reading, condition: Tip['condition']): boolean
 export function chooseTips(table: Tip[], latest: LatestReadings, today: Day): PromptedTip[] {
   const prompted = table.flatMap((tip) => {
     const reading = latest[tip.metric];
-    return reading?.day === today && meets(reading, tip.condition) ? [{ tip, reading }] : [];
+    const isPrompted = reading && reading.day >= today && meets(reading, tip.condition);
+    return isPrompted ? [{ tip, reading }] : [];
   });
   return uniqBy(prompted, ({ tip }) => tip.metric).slice(0, MAX_TIPS);
 }

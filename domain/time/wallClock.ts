@@ -30,9 +30,12 @@ export function minutesOfClockTime(time: ClockTime): number {
   return Date.parse(`1970-01-01T${time}:00Z`) / MINUTE_MS;
 }
 
-/** The moment at which the zone's clocks show `wallClock`, which is given as if it were UTC. */
-export function momentOfWallClock(wallClock: number, zone: Zone): number {
-  const roughly = wallClock - zone(wallClock) * MINUTE_MS;
+/**
+ * The moment at which the zone's clocks show `wallClock`, which is given as if it were UTC.
+ * When clocks go back they show an hour twice, and `near` says which of the two is meant.
+ */
+export function momentOfWallClock(wallClock: number, zone: Zone, near = wallClock): number {
+  const roughly = wallClock - zone(near) * MINUTE_MS;
   return wallClock - zone(roughly) * MINUTE_MS;
 }
 

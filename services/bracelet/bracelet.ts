@@ -5,8 +5,13 @@ import type { AccountScope } from '@/services/account/accountScope';
 import type { Settings } from '@/services/account/settings';
 import type { OwnAlerts } from '@/services/alerts/ownAlerts';
 import { onChangeOf, type Store } from '@/services/async/store';
+import { waitUntil } from '@/services/async/timers';
 import { openBatteryWatch } from '@/services/bracelet/battery';
-import { type Connection, createConnection } from '@/services/bracelet/connection';
+import {
+  CONNECT_LIMIT_MS,
+  type Connection,
+  createConnection,
+} from '@/services/bracelet/connection';
 import { inspectDevice } from '@/services/bracelet/inspectDevice';
 import { type Intake, openIntake } from '@/services/bracelet/intake';
 import { createMeasurer } from '@/services/bracelet/measurer';
@@ -16,12 +21,14 @@ import type { Readings } from '@/services/readings/readings';
 import { createRecorder } from '@/services/readings/recorder';
 import type { Sos } from '@/services/sos/sos';
 
-export interface Bracelet extends Omit<Intake, 'createReceiver'> {
+export interface Bracelet extends Pick<Intake, 'badLineCount' | 'idle'> {
   connection: Connection;
   scheduler: Scheduler;
   fullDay: Store<Day | undefined>;
   pair(device: Pick<NearbyDevice, 'bleId' | 'name'>): Promise<void>;
   measureNow(metrics: Metric[], onProgress?: (measurement: Measurement) => void): void;
+  /** Resolves once a bracelet within reach has handed over what it kept. */
+  awaitHistory(): Promise<void>;
 }
 
 interface Parts {
@@ -71,7 +78,8 @@ export async function openBracelet(
   );
 
   return {
-    ...intake,
+    badLineCount: intake.badLineCount,
+    idle: intake.idle,
     connection,
     scheduler,
     fullDay: recorder.fullDay,
@@ -93,6 +101,12 @@ export async function openBracelet(
       const isOffline = connection.state.getState().status === 'offline';
       if (isOffline) void connection.release().then(connection.resume);
       void measurer.measure(metrics, 'manual', onProgress);
+    },
+
+    async awaitHistory() {
+      const { state } = connection;
+      await waitUntil(clock, CONNECT_LIMIT_MS, state, ({ status }) => status !== 'connecting');
+      if (state.getState().status === 'connected') await intake.historyEnded();
     },
   };
 }

@@ -13,7 +13,11 @@ import {
 } from '@/services/bracelet/conversation';
 import type { ConnectOptions, Link, RadioState } from '@/services/ports/radio';
 
+/** A bracelet that has not connected by then is out of reach. */
+export const CONNECT_LIMIT_MS = 20 * SECOND_MS;
 const RETRY_MS = 5 * SECOND_MS;
+const SHORT_LINK_MS = 5 * SECOND_MS;
+const SHORT_LINKS_BEFORE_PAUSE = 5;
 
 export type ConnectionStatus = 'connected' | 'connecting' | 'offline';
 
@@ -65,12 +69,19 @@ export function createConnection(
 
   // A brief attempt is quicker. The standing one is slow, but costs no battery while it waits.
   async function keepConnected(bleId: string, signal: AbortSignal): Promise<void> {
+    let shortLinksInARow = 0;
     while (!signal.aborted) {
       const link =
         (await tryToConnect(bleId, { wait: 'briefly', signal })) ??
         (await tryToConnect(bleId, { wait: 'untilInRange', signal }));
-      if (link) await converse(link, signal);
-      else if (!signal.aborted) await pause(clock, RETRY_MS);
+      if (link) {
+        const openedAt = clock.now();
+        await converse(link, signal);
+        shortLinksInARow = clock.now() - openedAt < SHORT_LINK_MS ? shortLinksInARow + 1 : 0;
+      }
+      // An ordinary loss gets no pause, since only a pending attempt wakes a suspended iPhone.
+      const isFailing = !link || shortLinksInARow >= SHORT_LINKS_BEFORE_PAUSE;
+      if (isFailing && !signal.aborted) await pause(clock, RETRY_MS);
     }
   }
 

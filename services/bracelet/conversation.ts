@@ -41,7 +41,7 @@ export function startConversation(link: Link, clock: Clock, receiver: Receiver):
   function onStandardPacket(characteristic: Characteristic, packet: Uint8Array): void {
     if (speaksFrames && characteristic !== 'battery') return;
     const isStreamed = STANDARD[characteristic]?.delivery === 'stream';
-    for (const frame of decodeStandardPacket(characteristic, packet, clock.zone)) {
+    for (const frame of decodeStandardPacket(characteristic, packet, clock.now(), clock.zone)) {
       receiver.onFrame(frame, { isStreamed });
     }
   }

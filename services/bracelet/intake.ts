@@ -8,10 +8,14 @@ import { createStreamThinner } from '@/domain/bracelet/streamThinner';
 import type { Source } from '@/domain/reading';
 import type { Sample } from '@/domain/readings/filing';
 import { statusOf, thresholdFor } from '@/domain/readings/threshold';
+import { MINUTE_MS } from '@/domain/time/durations';
 import type { AccountScope } from '@/services/account/accountScope';
 import type { Settings } from '@/services/account/settings';
 import type { Store } from '@/services/async/store';
+import { waitUntil } from '@/services/async/timers';
 import type { Receiver } from '@/services/bracelet/conversation';
+
+const HISTORY_LIMIT_MS = MINUTE_MS;
 
 /** Who deals with each kind of frame. */
 export interface Destinations {
@@ -28,6 +32,8 @@ export interface Intake {
   createReceiver(): Receiver;
   /** Resolves once every reading received so far has been dealt with. */
   idle(): Promise<void>;
+  /** Resolves once the newest connection has brought its history, or is taken to have none. */
+  historyEnded(): Promise<unknown>;
 }
 
 export async function openIntake(
@@ -37,10 +43,11 @@ export async function openIntake(
 ): Promise<Intake> {
   const historyThrough = await local.open('historyThrough', z.number(), 0);
   const badLineCount = createStore(() => 0);
-  const isFirstInMinute = createStreamThinner();
+  const thinStream = createStreamThinner();
   let lastSave: Promise<void> | undefined;
   let saving = Promise.resolve();
   let failedSaves = 0;
+  let history: Promise<unknown> = Promise.resolve();
 
   function save(sample: Sample): void {
     const saved = destinations.record(sample);
@@ -59,9 +66,9 @@ export async function openIntake(
     const value = { ...sample, status: statusOf(sample.value, threshold) };
 
     const requester = frame.stored ? undefined : destinations.answerMeasurement(value);
-    const isWorthKeeping = !isStreamed || isFirstInMinute(value);
-    if (requester) save({ ...sample, source: requester });
-    else if (isWorthKeeping) save(sample);
+    const keptAt = isStreamed ? thinStream(value) : sample.takenAt;
+    if (requester) save({ ...sample, takenAt: keptAt ?? sample.takenAt, source: requester });
+    else if (keptAt !== undefined) save({ ...sample, takenAt: keptAt });
   }
 
   // Until the history is safely on disk, the next connection has to ask for it again.
@@ -76,13 +83,18 @@ export async function openIntake(
   function createReceiver(): Receiver {
     const failedSavesBefore = failedSaves;
     const pairedAt = settings.state.getState().device?.pairedAt ?? 0;
+    const isHistoryDone = createStore(() => false);
+    history = waitUntil(clock, HISTORY_LIMIT_MS, isHistoryDone, Boolean);
     return {
       historySince: Math.max(historyThrough.getState(), pairedAt, clock.now() - HISTORY_REACH_MS),
       onBadLine: () => badLineCount.setState((count) => count + 1),
       onFrame(frame, { isStreamed }) {
         if (frame.type === 'reading') takeReading(frame, isStreamed);
         if (frame.type === 'sos') destinations.onSosPress(frame);
-        if (frame.type === 'done') finishHistory(frame, failedSavesBefore).catch(reportError);
+        if (frame.type === 'done') {
+          finishHistory(frame, failedSavesBefore).catch(reportError);
+          isHistoryDone.setState(true);
+        }
         if (frame.stored) return;
         if (frame.type === 'battery') destinations.onBattery(Math.round(frame.value));
         destinations.onLiveFrame();
@@ -90,5 +102,5 @@ export async function openIntake(
     };
   }
 
-  return { badLineCount, createReceiver, idle: () => saving };
+  return { badLineCount, createReceiver, idle: () => saving, historyEnded: () => history };
 }

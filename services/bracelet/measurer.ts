@@ -13,10 +13,8 @@ import type { Source } from '@/domain/reading';
 import { SECOND_MS } from '@/domain/time/durations';
 import { onChangeOf, type Store } from '@/services/async/store';
 import { waitUntil } from '@/services/async/timers';
-import type { ConnectionState } from '@/services/bracelet/connection';
+import { CONNECT_LIMIT_MS, type ConnectionState } from '@/services/bracelet/connection';
 import type { Clock } from '@/services/ports/clock';
-
-const CONNECT_LIMIT_MS = 20 * SECOND_MS;
 
 type Requester = Exclude<Source, 'continuous'>;
 
@@ -32,6 +30,7 @@ export interface Measurer {
 
 interface Pending {
   requester: Requester;
+  /** Checked beside the timers, which fire late in a suspended app. */
   deadline: number;
   state: StoreApi<Measurement>;
 }
@@ -45,9 +44,9 @@ export function createMeasurer(clock: Clock, connection: Store<ConnectionState>)
     return metrics.filter((metric) => !measurable.includes(metric));
   }
 
-  function ask({ state }: Pending): void {
+  function ask({ state, deadline }: Pending): void {
     const { conversation } = connection.getState();
-    if (!conversation) return;
+    if (!conversation || clock.now() > deadline) return;
     const measurement = state.getState();
     conversation.requestMeasurement(unansweredMetrics(measurement));
     state.setState({ phase: 'measuring', unsupported: unsupportedAmong(measurement.metrics) });
@@ -91,7 +90,6 @@ export function createMeasurer(clock: Clock, connection: Store<ConnectionState>)
     },
 
     answer(value) {
-      // Goes by the deadline, since a suspended app's timers fire late.
       const waiting = [...underWay].filter(
         ({ state, deadline }) =>
           clock.now() <= deadline && unansweredMetrics(state.getState()).includes(value.metric),

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
 
 import { advertisesHealthService } from '@/domain/bracelet/gatt';
@@ -52,8 +53,7 @@ export function createScan({ radio, clock, foreground, reportError }: Services):
       signal: signalOf(rssi),
       isBracelet: known?.isBracelet || advertisesHealthService(serviceUuids),
     };
-    if ((!found.isBracelet && !found.name) || JSON.stringify(found) === JSON.stringify(known))
-      return;
+    if ((!found.isBracelet && !found.name) || isEqual(found, known)) return;
     const updated = devices.map((device) => (device === known ? found : device));
     state.setState({ devices: known ? updated : [...devices, found] });
   }
@@ -64,8 +64,11 @@ export function createScan({ radio, clock, foreground, reportError }: Services):
     stopCurrent = begin?.();
   }
 
+  function lookAgain(): void {
+    radio.state().then(proceed).catch(reportError);
+  }
+
   function waitOut(obstacle: ScanObstacle): void {
-    const lookAgain = (): void => void radio.state().then(proceed).catch(reportError);
     enter(obstacle, () => stopAll(radio.onStateChange(lookAgain), foreground.onChange(lookAgain)));
   }
 
@@ -73,7 +76,11 @@ export function createScan({ radio, clock, foreground, reportError }: Services):
     if (!isWanted) return;
     if (radioState !== 'ready') return waitOut(radioState);
     enter('scanning', () =>
-      stopAll(clock.after(SCAN_LIMIT_MS, stop), radio.scan(onFound, waitOut)),
+      stopAll(
+        clock.after(SCAN_LIMIT_MS, stop),
+        radio.onStateChange(lookAgain),
+        radio.scan(onFound, waitOut),
+      ),
     );
   }
 

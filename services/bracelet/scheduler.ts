@@ -34,12 +34,9 @@ export async function openScheduler(
   function next(now: number): number | undefined {
     const { schedule, device } = settings.state.getState();
     if (!device || isClosed) return undefined;
-    return nextRunAt(
-      schedule,
-      Math.max(lastRunAt.getState() ?? 0, device.pairedAt),
-      now,
-      clock.zone,
-    );
+    // A time in the future is left over from a clock that has since been set back.
+    const starts = [lastRunAt.getState() ?? 0, device.pairedAt].filter((at) => at <= now);
+    return nextRunAt(schedule, Math.max(0, ...starts), now, clock.zone);
   }
 
   async function runIfDue(): Promise<void> {
