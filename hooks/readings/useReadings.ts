@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { type InfiniteData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { Metric } from '@/domain/metrics';
@@ -11,6 +11,7 @@ import {
 } from '@/domain/readings/readingsOnScreen';
 import type { Period } from '@/domain/time/period';
 import { queryKeys } from '@/hooks/queryClient';
+import { fetchDay } from '@/hooks/readings/fetchDay';
 import { type Loadable, toLoadable } from '@/hooks/readings/loadable';
 import { useStoredDays } from '@/hooks/readings/useStoredDays';
 import { useIsOwn } from '@/hooks/readings/useWearer';
@@ -19,8 +20,6 @@ import { useServices } from '@/hooks/useServices';
 import { useAccount } from '@/hooks/useSession';
 
 const ROWS_PER_PAGE = 50;
-// A day's chart needs every reading, so a day comes as one page.
-const WHOLE_DAY = 10_000;
 
 interface PagedReadings {
   /** Newest first. */
@@ -30,6 +29,7 @@ interface PagedReadings {
 }
 
 export function useReadings(wearerId: string, metric: Metric, period: Period): PagedReadings {
+  const client = useQueryClient();
   const { backend, clock } = useServices();
   const stored = useStoredDays(wearerId, period);
   const isOwn = useIsOwn(wearerId);
@@ -37,21 +37,26 @@ export function useReadings(wearerId: string, metric: Metric, period: Period): P
     () => !isOwn || (stored?.some((day) => !holdsAllReadings(day, metric)) ?? false),
     [isOwn, stored, metric],
   );
-  const count = period.span === 'day' ? WHOLE_DAY : ROWS_PER_PAGE;
+  const queryKey = [...queryKeys.wearer(wearerId), metric, period.first, period.last];
+  // A day's chart needs every reading, so a day comes as one page.
+  const isPaged = period.span !== 'day';
 
   async function fetchPage({ pageParam: after }: { pageParam?: Reading }): Promise<Fetched> {
     const at = clock.now();
-    return {
-      at,
-      readings: await backend.queries.readings(wearerId, { metric, days: period, count, after }),
-    };
+    if (isPaged) {
+      const page = { metric, days: period, count: ROWS_PER_PAGE, after };
+      return { at, readings: await backend.queries.readings(wearerId, page) };
+    }
+    const held = client.getQueryData<InfiniteData<Fetched>>(queryKey)?.pages[0]?.readings ?? [];
+    const subject = { wearerId, metric, day: period.first };
+    return { at, readings: await fetchDay(backend.queries, subject, held) };
   }
 
   const query = useInfiniteQuery({
-    queryKey: [...queryKeys.wearer(wearerId), metric, period.first, period.last],
+    queryKey,
     queryFn: fetchPage,
     initialPageParam: undefined,
-    getNextPageParam: (page) => page.readings[count - 1],
+    getNextPageParam: (page) => (isPaged ? page.readings[ROWS_PER_PAGE - 1] : undefined),
     enabled: needsServer,
     subscribed: useIsFocused(),
   });
