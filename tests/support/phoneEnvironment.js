@@ -1,5 +1,10 @@
+const { Agent } = require('node:http');
+
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const NodeXmlHttpRequest = require('xhr2');
+
+// Reusing a socket that the emulator has closed makes Firestore back off for seconds.
+NodeXmlHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
 // After a transport error the Firebase SDK probes an outside address.
 function isLoopback(url) {
