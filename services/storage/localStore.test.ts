@@ -100,6 +100,15 @@ test('keeping only some values spares what was set aside, and other owners', asy
   });
 });
 
+test('a value to keep stays as it was when there is no room to replace it', async () => {
+  const { storage, local, onDisk } = aStore({ 'walter/count': 'old', 'walter/name': 'old' });
+  storage.setFull(true);
+
+  await local.keepOnly({ count: 1 });
+
+  expect(onDisk()).toEqual({ 'walter/count': 'old' });
+});
+
 test('erasing spares only other owners', async () => {
   const { local, onDisk } = aStore(MIXED);
 

@@ -36,7 +36,7 @@ export interface LocalStore {
   /** Nothing that is set afterwards is written. */
   close(): Promise<void>;
   remove(name: string): Promise<void>;
-  /** Leaves just these values, and what was set aside. */
+  /** Leaves just these values, and what was set aside. With no room, a value stays as it was. */
   keepOnly(values: Record<string, unknown>): Promise<void>;
   erase(): Promise<void>;
 }
@@ -142,8 +142,9 @@ export function createLocalStore(
     async keepOnly(values) {
       await removeWhere((name) => !(name in values) && !name.startsWith(SET_ASIDE));
       for (const [name, value] of Object.entries(values)) {
-        await storage.setItem(prefix + name, serialise(value));
+        unwritten.set(name, () => serialise(value));
       }
+      await flush();
     },
     erase: () => removeWhere(() => true),
   };
