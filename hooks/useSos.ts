@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Failure, type FailureReason } from '@/domain/failure';
 import { paths } from '@/domain/paths';
 import {
+  asSeenOn,
   type SosEvent,
   sosEventSchema,
   type SosReceipt,
@@ -29,9 +30,10 @@ export function useSos(): Pick<Sos, 'startManually' | 'cancel' | 'sayOk' | 'show
 
 /** The wearer's own event that should cover the screen. */
 export function useShownSos(): SosEvent | undefined {
-  const { shownId, events } = useAccount().sos;
-  const id = useStore(shownId);
-  return useStore(events, ({ items }) => (id === undefined ? undefined : items[id]));
+  const { sos, phoneId } = useAccount();
+  const id = useStore(sos.shownId);
+  const event = useStore(sos.events, ({ items }) => (id === undefined ? undefined : items[id]));
+  return event && asSeenOn(phoneId, event);
 }
 
 export function useUnresolvedSosId(): string | undefined {

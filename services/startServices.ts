@@ -6,7 +6,7 @@ import { SOS_NOTIFICATION_ID } from '@/services/sos/countdown';
 
 /** Starts everything but the screens. A background launch runs this and nothing more. */
 export function startServices(services: Services): Session {
-  const { background, foreground, notifier, push, reportError } = services;
+  const { backend, background, foreground, network, notifier, push, reportError } = services;
   const session = createSession(services);
 
   async function catchUpWithAlerts(userId: string): Promise<void> {
@@ -22,8 +22,14 @@ export function startServices(services: Services): Session {
     const account = await session.account();
     if (!account) return;
     await Promise.all([account.wake(), catchUpWithAlerts(account.userId)]);
+    await account.bracelet.awaitHistory();
+    await account.flush();
     if (foreground.isInFront() || background.staysAwake()) return;
+
+    // The phone ends the app when this returns, so nothing may be left under way.
     await account.bracelet.connection.release();
+    await account.bracelet.idle();
+    await account.sos.idle();
     await account.flush();
   }
 
@@ -36,6 +42,7 @@ export function startServices(services: Services): Session {
   }
 
   void session.restore();
+  network.onChange((isOnline) => isOnline && backend.streams.restart().catch(reportError));
   background.defineTask(runBackgroundTask);
   notifier.handlePresses(onPress);
   return session;

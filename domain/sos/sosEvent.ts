@@ -39,13 +39,22 @@ export function isCountingDown(event: SosEvent): boolean {
   return event.state === 'countdown' && event.raisedAt === undefined;
 }
 
+/** Another phone's countdown cannot be run or cancelled here, so it is an SOS with no text. */
+export function asSeenOn(phoneId: string, event: SosEvent): SosEvent {
+  const isLeftElsewhere = event.state === 'countdown' && event.phoneId !== phoneId;
+  return isLeftElsewhere ? { ...event, state: 'failed' } : event;
+}
+
+function wasRaisedWithinDay({ state, deadline, raisedAt }: SosEvent, now: number): boolean {
+  // A phone that died during the countdown never recorded reaching zero.
+  const isRaised = raisedAt !== undefined || deadline <= now;
+  return state !== 'cancelled' && isRaised && now - (raisedAt ?? deadline) < DAY_MS;
+}
+
 /** The last SOS raised, if that was within a day and the wearer has not said "I'm OK". */
 export function unresolvedSos(events: SosEvent[], now: number): SosEvent | undefined {
   const [last] = events
-    .filter(
-      ({ state, deadline, raisedAt = deadline }) =>
-        state !== 'cancelled' && deadline <= now && now - raisedAt < DAY_MS,
-    )
+    .filter((event) => wasRaisedWithinDay(event, now))
     .sort((a, b) => b.createdAt - a.createdAt);
   return last?.okAt === undefined ? last : undefined;
 }

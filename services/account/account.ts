@@ -19,6 +19,7 @@ import { combineQueues, type Queue } from '@/services/sync/queue';
 /** Everything that runs for a signed-in user, with or without a screen. */
 export interface Account extends Queue {
   userId: string;
+  phoneId: string;
   isCaughtUp: Store<boolean>;
   settings: Settings;
   readings: Readings;
@@ -34,7 +35,7 @@ export interface Account extends Queue {
 
 /** Reads only the phone's storage, so it is as quick offline as online. */
 export async function openAccount(scope: AccountScope): Promise<Account> {
-  const { userId, local, backend, network, foreground, reportError } = scope;
+  const { userId, phoneId, local, network, foreground, reportError } = scope;
   const following = createFollowing(scope);
   const settings = await openSettings(scope);
   const ownAlerts = await openOwnAlerts(scope, settings);
@@ -73,14 +74,13 @@ export async function openAccount(scope: AccountScope): Promise<Account> {
 
   scope.onClose(
     foreground.onChange((isInFront) => isInFront && wake()),
-    network.onChange(
-      (isOnline) => isOnline && backend.streams.restart().then(flush).catch(reportError),
-    ),
+    network.onChange((isOnline) => isOnline && flush().catch(reportError)),
   );
   void wake();
 
   return {
     userId,
+    phoneId,
     isCaughtUp,
     settings,
     readings,

@@ -27,6 +27,12 @@ interface Steps {
   openText(event: SosEvent): Promise<void>;
 }
 
+function timeLeftMs({ createdAt, deadline, raisedAt }: SosEvent, now: number): number {
+  // A clock that was set back must not hold up the call for help.
+  const hasEnded = raisedAt !== undefined || now < createdAt;
+  return hasEnded ? 0 : deadline - now;
+}
+
 /**
  * Returns a function that takes the unfinished event as far as it can go now. It works from the
  * stored deadline, so it is safe to call at any time, however long the app was asleep.
@@ -51,9 +57,9 @@ export function createCountdown(
     const event = unfinished();
     if (!event) return post(null);
 
-    const remainingMs = event.deadline - clock.now();
+    const remainingMs = timeLeftMs(event, clock.now());
     const isInFront = foreground.isInFront();
-    if (remainingMs > 0 && event.raisedAt === undefined) {
+    if (remainingMs > 0) {
       cancelTick = clock.after(remainingMs % SECOND_MS || SECOND_MS, advance);
       haptics('heavy');
       return post(isInFront ? null : COUNTING);

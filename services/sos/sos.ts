@@ -9,6 +9,7 @@ import { paths } from '@/domain/paths';
 import { thresholdFor } from '@/domain/readings/threshold';
 import { isRepeatedPress } from '@/domain/sos/braceletPress';
 import {
+  asSeenOn,
   COUNTDOWN_SECONDS,
   isCountingDown,
   type SosEvent,
@@ -19,12 +20,14 @@ import type { AccountScope } from '@/services/account/accountScope';
 import type { Settings } from '@/services/account/settings';
 import type { OwnAlerts } from '@/services/alerts/ownAlerts';
 import type { Store } from '@/services/async/store';
+import { waitUntil } from '@/services/async/timers';
 import { createCountdown } from '@/services/sos/countdown';
 import type { SosText } from '@/services/sos/sosText';
 import type { Queue } from '@/services/sync/queue';
 import { type CollectionState, openSyncedCollection } from '@/services/sync/syncedCollection';
 
 const EVENTS_KEPT_ON_PHONE = 100;
+const COUNTDOWN_MS = COUNTDOWN_SECONDS * SECOND_MS;
 
 export interface Sos extends Queue {
   events: Store<CollectionState<SosEvent>>;
@@ -38,6 +41,8 @@ export interface Sos extends Queue {
   onBraceletPress(frame: BraceletFrame): void;
   /** Catches up with the clock after the app was asleep. */
   advance(): void;
+  /** Resolves once no countdown is running. */
+  idle(): Promise<void>;
   cancel(): Promise<void>;
   sayOk(eventId: string): Promise<void>;
 }
@@ -50,7 +55,7 @@ export async function openSos(
   ownAlerts: OwnAlerts,
   text: SosText,
 ): Promise<Sos> {
-  const { userId, phoneId, clock, backend, randomUuid } = scope;
+  const { userId, phoneId, clock, backend, foreground, randomUuid } = scope;
   const events = await openSyncedCollection(scope, {
     name: 'sosEvents',
     path: paths.sosEvents(userId),
@@ -71,19 +76,19 @@ export async function openSos(
 
   async function amend(id: string, change: Partial<SosEvent>): Promise<void> {
     const event = events.state.getState().items[id];
-    if (event) await events.put({ ...event, ...change });
+    if (event) await events.put({ ...asSeenOn(phoneId, event), ...change });
   }
 
   async function openText(event: SosEvent): Promise<void> {
     const phones = await text.recipients();
-    if (unfinished()?.id !== event.id) return;
+    if (unfinished()?.id !== event.id || !foreground.isInFront()) return;
     if (phones.length === 0) return amend(event.id, { state: 'failed' });
     await amend(event.id, { state: 'sent' });
     await text.compose(event, phones).catch(() => amend(event.id, { state: 'failed' }));
   }
 
   function newEvent(id: string, createdAt: number, trigger: Trigger): SosEvent {
-    const deadline = createdAt + COUNTDOWN_SECONDS * SECOND_MS;
+    const deadline = createdAt + COUNTDOWN_MS;
     const utcOffsetMin = clock.zone(createdAt);
     return {
       id,
@@ -137,6 +142,11 @@ export async function openSos(
     if (triggersSos) start({ cause: 'threshold', readingId: alert.readingId, pressTs: [] });
   }
 
+  function isIdle(): boolean {
+    const event = unfinished();
+    return !event || !isCountingDown(event);
+  }
+
   scope.onClose(ownAlerts.onRaised(onOwnAlert));
 
   return {
@@ -151,6 +161,7 @@ export async function openSos(
     hide: () => shownId.setState(unfinished()?.id),
     startManually: () => start({ cause: 'manual', pressTs: [] }),
     sayOk: (eventId) => amend(eventId, { okAt: clock.now() }),
+    idle: async () => void (await waitUntil(clock, COUNTDOWN_MS + SECOND_MS, events.state, isIdle)),
     async cancel() {
       const event = unfinished();
       if (!event) return;
