@@ -12,7 +12,7 @@ import type { Inbox } from '@/services/alerts/inbox';
 const ALERTS_PER_PAGE = 30;
 
 interface PagedAlerts {
-  /** Newest first. The wearer's own are here even before the server answers. */
+  /** Newest first. The unread and the wearer's own are here even before the server answers. */
   alerts: Alert[];
   isLoading: boolean;
   isCutOff: boolean;
@@ -27,7 +27,8 @@ export function useAlerts(): PagedAlerts {
   const { items, isCutOff } = useFeed(
     useMemo(() => feeds.newestAlerts(userId, count), [feeds, userId, count]),
   );
-  const alerts = alertsOnScreen(items ?? [], useStore(inbox.state)).slice(0, count);
+  const { unreadOnServer, ...changes } = useStore(inbox.state);
+  const alerts = alertsOnScreen(items ?? unreadOnServer, changes).slice(0, count);
 
   return {
     alerts,

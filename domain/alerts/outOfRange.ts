@@ -5,12 +5,16 @@ import { METRIC_FACTS } from '@/domain/metrics';
 import type { Reading } from '@/domain/reading';
 import { describeValue } from '@/domain/readings/format';
 import { MINUTE_MS } from '@/domain/time/durations';
+import { formatAge } from '@/domain/time/elapsed';
 import { describeMoment } from '@/domain/time/wallClock';
 
 const LATE_AFTER_MS = 15 * MINUTE_MS;
 
 /** A late reading is recorded, but brings no sound, email or SOS. */
-export function isLate({ takenAt, createdAt }: Omit<OutOfRangeAlert, 'text'>): boolean {
+export function isLate({
+  takenAt,
+  createdAt,
+}: Pick<OutOfRangeAlert, 'takenAt' | 'createdAt'>): boolean {
   return createdAt - takenAt > LATE_AFTER_MS;
 }
 
@@ -26,6 +30,12 @@ export function outOfRangeText(
     ? `, taken at ${describeMoment(alert.takenAt, alert.utcOffsetMin)}`
     : '';
   return `${level} ${METRIC_FACTS[alert.metric].noun}${who}: ${describeValue(alert, units)}${when}`;
+}
+
+/** A sleeping phone can hear of a timely Alert hours afterwards, and it must not look fresh. */
+export function textOnDelivery(alert: OutOfRangeAlert, now: number): string {
+  const hasAgedOnTheWay = !isLate(alert) && now - alert.takenAt > LATE_AFTER_MS;
+  return hasAgedOnTheWay ? `${alert.text}, ${formatAge(alert.takenAt, now)}` : alert.text;
 }
 
 /** The wearer's own Alert for a reading, or nothing if the reading is normal. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { type Alert, ALERT_TITLES } from '@/domain/alerts/alert';
-import { isLate } from '@/domain/alerts/outOfRange';
+import { isLate, textOnDelivery } from '@/domain/alerts/outOfRange';
 import { DAY_MS } from '@/domain/time/durations';
 import type { AccountScope } from '@/services/account/accountScope';
 import type { Inbox } from '@/services/alerts/inbox';
@@ -32,6 +32,15 @@ function notificationIdOf(alert: Alert): string {
   return `${ID_PREFIX}${alert.aboutUserId}/${sort}`;
 }
 
+function notificationOf(alert: Alert, now: number): Notification {
+  return {
+    id: notificationIdOf(alert),
+    channel: channelOf(alert),
+    title: ALERT_TITLES[alert.kind],
+    body: alert.kind === 'outOfRange' ? textOnDelivery(alert, now) : alert.text,
+  };
+}
+
 export async function startAlertNotifications(
   scope: AccountScope,
   ownAlerts: OwnAlerts,
@@ -40,29 +49,22 @@ export async function startAlertNotifications(
   const { notifier, push, clock, userId, reportError } = scope;
   const notifiedIds = await scope.local.open('notified', z.array(z.string()), []);
   const pressed = createStore<Alert | undefined>(() => undefined);
-  let pressedId: string | undefined;
+  let isPressed: ((alert: Alert) => boolean) | undefined;
 
   function notify(alert: Alert): void {
     const isOldNews = clock.now() - alert.createdAt > DAY_MS;
-    const isKnown = [...notifiedIds.getState(), ...inbox.state.getState().readIds].includes(
-      alert.id,
-    );
-    if (isOldNews || isKnown) return;
+    const knownIds = [...notifiedIds.getState(), ...inbox.state.getState().readIds];
+    if (isOldNews || knownIds.includes(alert.id)) return;
 
     void notifiedIds.set([...notifiedIds.getState(), alert.id].slice(-NOTIFIED_IDS_KEPT));
-    const id = notificationIdOf(alert);
-    notifier
-      .show({ id, channel: channelOf(alert), title: ALERT_TITLES[alert.kind], body: alert.text })
-      .catch(reportError);
+    notifier.show(notificationOf(alert, clock.now())).catch(reportError);
   }
 
   // A press that launches the app comes before the alerts have loaded.
   function findPressed(): void {
-    const alert = inbox.state
-      .getState()
-      .unread.find((each) => notificationIdOf(each) === pressedId);
+    const alert = isPressed && inbox.state.getState().unread.find(isPressed);
     if (!alert) return;
-    pressedId = undefined;
+    isPressed = undefined;
     pressed.setState(alert, true);
   }
 
@@ -98,7 +100,10 @@ export async function startAlertNotifications(
   return {
     pressed,
     press(notificationId) {
-      pressedId = notificationId;
+      // If its alert has been read meanwhile, the press must not open, and so silence, the next.
+      const notifiedSoFar = notifiedIds.getState();
+      isPressed = (alert) =>
+        notificationIdOf(alert) === notificationId && notifiedSoFar.includes(alert.id);
       findPressed();
     },
     clearPressed: () => pressed.setState(undefined, true),

@@ -11,6 +11,8 @@ import type { Store } from '@/services/async/store';
 
 export interface InboxState extends InboxChanges {
   unread: Alert[];
+  /** As the server last listed them, so those read offline are still here. */
+  unreadOnServer: Alert[];
 }
 
 export interface Inbox {
@@ -39,7 +41,7 @@ export async function openInbox(
       visibleUserIds: links && [userId, ...acceptedWearerIds(links)],
     };
     const unread = alertsOnScreen(unreadOnServer, changes).filter((alert) => !alert.read);
-    return { ...changes, unread };
+    return { ...changes, unread, unreadOnServer };
   }
 
   const state = createStore(current);
