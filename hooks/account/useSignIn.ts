@@ -38,8 +38,9 @@ export function useRedeemCode(): Action<EmailedCode> {
   const { backend } = useServices();
   return useAction(async (emailed) => {
     const { token, passwordEnded } = await backend.call('redeemCode', emailed);
+    // Noted first, because the server says it only once and signing in can still fail.
+    if (passwordEnded) usePasswordEnded.setState(true);
     await backend.auth.signInWithToken(token);
-    usePasswordEnded.setState(passwordEnded);
   });
 }
 

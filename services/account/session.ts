@@ -2,12 +2,21 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { type Account, openAccount } from '@/services/account/account';
+import { CAUGHT_UP } from '@/services/account/caughtUp';
 import { createSerial } from '@/services/async/serial';
 import type { Unsubscribe } from '@/services/async/signal';
 import type { Store } from '@/services/async/store';
 import { type Login, loginSchema } from '@/services/backend/auth';
+import type { Notification } from '@/services/ports/notifier';
 import type { Services } from '@/services/ports/services';
 import { createLocalStore, type LocalStore, type Stored } from '@/services/storage/localStore';
+
+const SIGNED_OUT: Notification = {
+  id: 'signedOut',
+  channel: 'alerts',
+  title: 'You were signed out',
+  body: 'Sign in again, so that Wristward can keep watch.',
+};
 
 export type SessionState =
   | { status: 'starting' | 'signedOut' | 'storageFailed' }
@@ -63,20 +72,24 @@ export function createSession(services: Services): Session {
     const account = await openAccount({ ...services, userId, email, phoneId, local, onClose });
     if (login.isProven) account.following.start();
     state.setState({ status: 'signedIn', login, account }, true);
+    notifier.dismiss(SIGNED_OUT.id).catch(reportError);
+  }
+
+  async function dismissNotifications(): Promise<void> {
+    for (const id of await notifier.shownIds()) await notifier.dismiss(id);
   }
 
   async function leave(): Promise<void> {
     state.setState({ status: 'signedOut' }, true);
     await stopAccount();
     await (await openPhone()).lastLogin.set(null);
-    for (const id of await notifier.shownIds()) await notifier.dismiss(id);
+    await dismissNotifications().catch(reportError);
   }
 
   // The stored data stays, so that signing in again loses nothing.
   async function leaveUnasked(): Promise<void> {
     await leave();
-    const body = 'Sign in again, so that Wristward can keep watch.';
-    await notifier.show({ id: 'signedOut', channel: 'alerts', title: 'You were signed out', body });
+    await notifier.show(SIGNED_OUT).catch(reportError);
   }
 
   async function follow(login: Login | undefined): Promise<void> {
@@ -103,6 +116,15 @@ export function createSession(services: Services): Session {
     );
   }
 
+  // Each step follows the newest login, since one that waited its turn may have ended meanwhile.
+  function watchAuth(): Unsubscribe {
+    let newest: Login | undefined;
+    return backend.auth.onChange((login) => {
+      newest = login;
+      void change(() => follow(newest));
+    });
+  }
+
   return {
     state,
     restore: () =>
@@ -110,7 +132,7 @@ export function createSession(services: Services): Session {
         stopWatchingAuth?.();
         const lastLogin = (await openPhone()).lastLogin.getState();
         if (lastLogin) await follow(lastLogin);
-        stopWatchingAuth = backend.auth.onChange((login) => change(() => follow(login)));
+        stopWatchingAuth = watchAuth();
       }),
     account: () => inTurn(async () => signedIn()?.account),
     signOut: () =>
@@ -118,7 +140,10 @@ export function createSession(services: Services): Session {
         const account = signedIn()?.account;
         await backend.auth.signOut();
         await leave();
-        if (account) await accountStore?.keepOnly((await account.unsent()).values);
+        if (!account) return;
+        // First, so that a phone that dies halfway does not take what is left for the whole.
+        await accountStore?.remove(CAUGHT_UP);
+        await accountStore?.keepOnly((await account.unsent()).values);
       }),
     async deleteAccount() {
       await backend.call('deleteAccount', {});
