@@ -7,10 +7,14 @@ import { SECOND_MS } from '@/domain/time/durations';
 // The year 2286. Anything larger is almost surely milliseconds.
 const LATEST_SECOND = 1e10;
 
-export interface CapturedPacket {
+interface Packet {
   at: number;
   characteristic: Characteristic;
   bytes: Uint8Array;
+}
+
+export interface CapturedPacket extends Packet {
+  lineNumber: number;
 }
 
 const CHARACTERISTIC_NAMES = new Map<string, Characteristic>([
@@ -37,7 +41,7 @@ const frameLineSchema = z
     frame: z.looseObject({}, '"frame" must be an object'),
     hex: z.never('it has both "frame" and "hex"').optional(),
   })
-  .transform(({ at, frame }): CapturedPacket => ({
+  .transform(({ at, frame }): Packet => ({
     at,
     characteristic: 'frames',
     bytes: Buffer.from(`${JSON.stringify(frame)}\n`),
@@ -57,7 +61,7 @@ const packetLineSchema = z
         z.enum(CHARACTERISTICS, '"characteristic" must be uart, or a standard one such as 2a37'),
       ),
   })
-  .transform(({ hex, ...packet }): CapturedPacket => ({
+  .transform(({ hex, ...packet }): Packet => ({
     ...packet,
     bytes: Buffer.from(hex, 'hex'),
   }));
@@ -68,7 +72,7 @@ function parseLine(line: string, lineNumber: number): CapturedPacket {
 
   const parsed = ('frame' in fields ? frameLineSchema : packetLineSchema).safeParse(fields);
   if (!parsed.success) throw new Error(`Line ${lineNumber}: ${parsed.error.issues[0]?.message}.`);
-  return parsed.data;
+  return { ...parsed.data, lineNumber };
 }
 
 /** Throws at the first line that cannot be read, naming it and the cause. */

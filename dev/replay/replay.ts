@@ -6,6 +6,7 @@ import { createAppRun } from '@/dev/phone/appRun';
 import { createPhoneParts } from '@/dev/phone/phoneParts';
 import { DEV_SERVER } from '@/dev/project';
 import type { CapturedPacket } from '@/dev/replay/capture';
+import type { ManualClock } from '@/dev/standIns/manualClock';
 import type { Alert } from '@/domain/alerts/alert';
 import { METRICS } from '@/domain/metrics';
 import type { Reading } from '@/domain/reading';
@@ -21,10 +22,16 @@ const WEARER = { userId: 'wearer', email: 'wearer@example.com', phoneId: 'replay
 const PAIRED_FOR_MS = 30 * DAY_MS;
 
 /** Each list is oldest first. */
-export interface PhoneContents {
+interface PhoneContents {
   readings: Reading[];
   alerts: Alert[];
   sosEvents: SosEvent[];
+}
+
+export interface Replayed {
+  contents: PhoneContents;
+  /** The capture's lines that ended a frame which the app could not read. */
+  skippedLines: number[];
 }
 
 async function contentsOf({ readings, inbox, sos }: Account): Promise<PhoneContents> {
@@ -39,18 +46,36 @@ async function contentsOf({ readings, inbox, sos }: Account): Promise<PhoneConte
   };
 }
 
-function deliver(
-  { characteristic, bytes }: CapturedPacket,
+/** Resolves to the skipped lines. */
+async function play(
+  packets: CapturedPacket[],
   device: GenericDevice,
-  account: Account,
-): void {
-  device.notify(characteristic, bytes);
-  // UV is never notified. A packet of it is the answer to a read, so a measurement was under way.
-  if (characteristic === 'uv') account.bracelet.measureNow(['uv']);
+  clock: ManualClock,
+  { bracelet }: Account,
+): Promise<number[]> {
+  const skippedLines: number[] = [];
+  await clock.advance(0);
+  for (const { at, characteristic, bytes, lineNumber } of packets) {
+    // Packets at one time come as a burst, and are saved together as on a phone.
+    const waitMs = at - clock.now();
+    if (waitMs !== 0) await clock.advance(Math.max(waitMs, 0));
+    if (waitMs < 0) clock.jump(waitMs);
+
+    const badLinesBefore = bracelet.badLineCount.getState();
+    device.notify(characteristic, bytes);
+    if (bracelet.badLineCount.getState() > badLinesBefore) skippedLines.push(lineNumber);
+
+    // UV is never notified. A packet of it answers a read, so a measurement was under way.
+    if (characteristic === 'uv') {
+      bracelet.measureNow(['uv']);
+      await clock.advance(0);
+    }
+  }
+  return skippedLines;
 }
 
 /** What the phone holds a minute after the last packet. It stays offline, so it needs no server. */
-export async function replay(packets: CapturedPacket[], zoneName: string): Promise<PhoneContents> {
+export async function replay(packets: CapturedPacket[], zoneName: string): Promise<Replayed> {
   const startAt = packets[0]?.at ?? Date.now();
   const characteristics = uniq(packets.map(({ characteristic }) => characteristic));
   const device = createGenericDevice({
@@ -83,17 +108,12 @@ export async function replay(packets: CapturedPacket[], zoneName: string): Promi
     pairedAt: startAt - PAIRED_FOR_MS,
   });
 
-  for (const packet of packets) {
-    const waitMs = packet.at - phone.clock.now();
-    await phone.clock.advance(Math.max(waitMs, 0));
-    if (waitMs < 0) phone.clock.jump(waitMs);
-    deliver(packet, device, account);
-  }
+  const skippedLines = await play(packets, device, phone.clock, account);
   await phone.clock.advance(MINUTE_MS);
 
   const contents = await contentsOf(account);
   stopAll(...stops)();
   await closeFirebase();
   if (phone.reportedErrors.length > 0) throw phone.reportedErrors[0];
-  return contents;
+  return { contents, skippedLines };
 }
