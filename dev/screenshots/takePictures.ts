@@ -14,6 +14,8 @@ export async function takePictures(page: Page, folder: string, name: string): Pr
     await page.setViewportSize(size);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
+      // A page hears of its new size and scheme only when it next draws.
+      await page.evaluate(() => new Promise(requestAnimationFrame));
       await page.waitForTimeout(REDRAW_MS);
       await page.screenshot({ path: `${folder}/${size.width}-${colorScheme}/${name}.png` });
     }

@@ -12,6 +12,7 @@ export const WEARER: Steps = {
     await press(/^Heart rate:/);
     await see('Minimum');
   },
+  chartCallout: ({ page }) => page.getByRole('img', { name: 'Heart rate chart' }).click(),
   deleteReading: ({ press }) => press(/^Delete \d/),
   async bloodPressureWeek({ press, see }) {
     await press('Cancel');
@@ -20,10 +21,11 @@ export const WEARER: Steps = {
     await press('Week', 'radio');
     await see('Minimum');
   },
-  async activity({ press }) {
+  async dashboardEnd({ page, press }) {
     await press('Back');
-    await press('Activity', 'tab');
+    await page.getByRole('button', { name: /^Fatigue:/ }).scrollIntoViewIfNeeded();
   },
+  activity: ({ press }) => press('Activity', 'tab'),
   sleep: ({ press }) => press('Sleep', 'radio'),
   wellbeing: ({ press }) => press('Wellbeing', 'tab'),
   reportWeekly: ({ press }) => press('Reports', 'tab'),

@@ -43,7 +43,7 @@ export function AlertRow({ alert, onPress }: { alert: Alert; onPress: () => void
         tone={tone}
         title={ALERT_TITLES[kind]}
         detail={age}
-        trailing={!read && <Chip plain tone="accent" icon="ellipse" label="New" />}
+        badge={!read && <Chip plain tone="accent" icon="ellipse" label="New" />}
       />
       <AppText tone={read ? 'supporting' : 'main'}>{text}</AppText>
     </Card>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Loading } from '@/components/feedback/Loading';
 import { Card } from '@/components/layout/Card';
 import { ListRow, type ListRowProps } from '@/components/layout/ListRow';
 import { AppText } from '@/components/text/AppText';
@@ -7,7 +8,6 @@ import { HEART_CHECK_EXPLAINER } from '@/data/explainers';
 import { type HeartCheck, heartCheck, heartCheckDays } from '@/domain/insights/heartCheck';
 import { useSummaries } from '@/hooks/readings/useSummaries';
 import { useToday } from '@/hooks/readings/useWearer';
-import { Loaded } from '@/screens/status/Loaded';
 
 const TRENDS: Record<HeartCheck['trend'], ListRowProps> = {
   stable: {
@@ -54,9 +54,17 @@ export function HeartCheckCard({ wearerId }: { wearerId: string }): ReactElement
 
   return (
     <Card label="Heart Check" icon="pulse" explainer={{ title: 'Heart Check', paragraphs }}>
-      <Loaded from={summaries}>
-        {() => check && <ListRow variant="headline" {...TRENDS[check.trend]} />}
-      </Loaded>
+      {summaries.status === 'loading' && <Loading label="Loading readings" />}
+      {summaries.status === 'failed' && (
+        <ListRow
+          icon="cloud-offline"
+          tone="quiet"
+          title="Could not load this"
+          detail="Tap to try again."
+          onPress={summaries.retry}
+        />
+      )}
+      {check && <ListRow variant="headline" {...TRENDS[check.trend]} />}
       {isReady && summaries.server === 'unreachable' && (
         <AppText variant="caption" tone="supporting">
           Worked out offline, so some days may be missing.
