@@ -1,6 +1,6 @@
 import { chunk, keyBy, partition } from 'es-toolkit/array';
 
-import { isFailure } from '@/domain/failure';
+import { type Failure, isFailure } from '@/domain/failure';
 import { type Reading, type Row, supersedes } from '@/domain/reading';
 import type { Day } from '@/domain/time/day';
 import type { AccountScope } from '@/services/account/accountScope';
@@ -31,7 +31,8 @@ export async function uploadReadings(
       batchCount += 1;
       return synced;
     } catch (error) {
-      if (isFailure(error, 'refused')) return sendWhatIsMissing(batch);
+      // An answer that broke off may have been an acknowledgement or a refusal.
+      if (isFailure(error, 'refused', 'unreachable')) return sendWhatIsMissing(batch, error);
       throw error;
     }
   }
@@ -41,26 +42,25 @@ export async function uploadReadings(
     return batch ? [...(await send(batch)), ...(await sendInTurn(batches))] : [];
   }
 
-  async function sendWhatIsMissing(refused: Reading[]): Promise<Row[]> {
-    const found = await backend.queries.rows(
-      userId,
-      refused.map(({ id }) => id),
+  async function sendWhatIsMissing(batch: Reading[], failure: Failure): Promise<Row[]> {
+    const ids = batch.map(({ id }) => id);
+    const found = keyBy(await backend.queries.rows(userId, ids), ({ id }) => id);
+    const [missing, present] = partition(batch, (reading) =>
+      supersedes(reading, found[reading.id]),
     );
-    const foundById = keyBy(found, ({ id }) => id);
-    const [missing, present] = partition(refused, (reading) =>
-      supersedes(reading, foundById[reading.id]),
-    );
-    if (present.length === 0) return isolateCulprit(refused);
+    if (present.length === 0) return isolateCulprit(batch, failure);
 
-    const kept = present.flatMap(({ id }) => foundById[id] ?? []);
+    const kept = present.flatMap(({ id }) => found[id] ?? []);
     return missing.length > 0 ? [...kept, ...(await send(missing))] : kept;
   }
 
-  // No resend explains the refusal, so the rules object to a reading itself.
-  async function isolateCulprit(refused: Reading[]): Promise<Row[]> {
-    if (refused.length > 1) return sendInTurn(chunk(refused, Math.ceil(refused.length / 2)));
-    for (const reading of refused)
+  // The server answers and no resend explains the failure, so it may object to one reading.
+  async function isolateCulprit(batch: Reading[], failure: Failure): Promise<Row[]> {
+    if (batch.length > 1) return sendInTurn(chunk(batch, Math.ceil(batch.length / 2)));
+    if (failure.reason !== 'refused') throw failure;
+    for (const reading of batch) {
       await local.setAside(`readings/${reading.id}`, JSON.stringify(reading));
+    }
     return [];
   }
 
