@@ -1,0 +1,90 @@
+import { until } from '@/dev/phone/until';
+import { type NetworkProxy, startProxy } from '@/dev/proxy';
+import type { Metric } from '@/domain/metrics';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
+import { heldOnScreen, publishedBy } from '@/tests/services/sync/holdings';
+import { phoneOf, TEST_SERVER, type UserPhone } from '@/tests/support/phones';
+
+const proxies: NetworkProxy[] = [];
+
+afterAll(() => Promise.all(proxies.map((proxy) => proxy.close())));
+
+/** A phone that is given `server` reaches Firestore through `proxy`. */
+export async function aFaultyRoute() {
+  const proxy = await startProxy({ targetPort: TEST_SERVER.firestorePort, roundTripMs: 0 });
+  proxies.push(proxy);
+  return { proxy, server: { ...TEST_SERVER, firestorePort: proxy.port } };
+}
+
+/** Another phone of the same wearer, paired too. */
+export async function aSecondPhone(first: UserPhone, server = TEST_SERVER) {
+  const phone = await phoneOf(first.user, { startAt: first.clock.now(), server });
+  await phone.pair();
+  return phone;
+}
+
+/** The bracelet sends a reading, and the phone saves it. The upload is not waited for. */
+export async function receiveAt(phone: UserPhone, takenAt: number, metric: Metric, value: number) {
+  phone.bracelet.send({ type: 'reading', metric, value, ts: takenAt / SECOND_MS });
+  await phone.account().bracelet.idle();
+}
+
+/** One reading a minute, the first a minute from now. */
+export async function receive(phone: UserPhone, metric: Metric, ...values: number[]) {
+  const start = phone.clock.now();
+  await phone.clock.advance(values.length * MINUTE_MS);
+  for (const [index, value] of values.entries()) {
+    await receiveAt(phone, start + (index + 1) * MINUTE_MS, metric, value);
+  }
+}
+
+/** Deletes the row that shows `value`. */
+export async function deleteRow(phone: UserPhone, value: number) {
+  const reading = (await heldOnScreen(phone)).readings.find((row) => row.value === value);
+  if (!reading) throw new Error(`No row shows ${value}.`);
+  await phone.account().readings.remove(reading);
+}
+
+export async function reconnect(phone: UserPhone) {
+  phone.network.goOnline();
+  await phone.settle();
+}
+
+/** Each phone uploads, and then hears what the others have published. */
+export async function settleAll(...phones: UserPhone[]) {
+  await Promise.all(phones.map(reconnect));
+  for (const phone of phones) {
+    const published = await publishedBy(phone);
+    await until(phone.account().readings.latest, ({ revision }) => revision >= published.revision);
+  }
+}
+
+/** Kills the app and starts it again, and signs in if the login has gone. */
+export async function reopen(phone: UserPhone) {
+  await phone.restart();
+  const { clients, session } = phone.run();
+  await clients.auth.authStateReady();
+  await session.account();
+  if (!clients.auth.currentUser) await signInAgain(phone);
+  await phone.clock.advance(0);
+}
+
+export async function signInAgain(phone: UserPhone) {
+  await until(phone.run().session.state, ({ status }) => status === 'signedOut');
+  phone.network.goOnline();
+  await phone.signIn(phone.user);
+}
+
+/** Lets `act` make only so many storage writes. Resolves to whether it wanted more. */
+export function cutShort(phone: UserPhone, writeCount: number, act: () => Promise<void>) {
+  const died = phone.run().services.storage.dieAfterWrites(writeCount);
+  return Promise.race([died.then(() => true), act().then(() => false)]);
+}
+
+export function warningsOn(phone: UserPhone) {
+  return phone.account().warnings.state.getState();
+}
+
+export async function unsentCount(phone: UserPhone) {
+  return (await phone.account().unsent()).count;
+}
