@@ -49,6 +49,6 @@ export function AppText({
 
 const styles = StyleSheet.create({
   // In a row, text wraps instead of pushing its neighbours off the screen.
-  text: { flexShrink: 1, minWidth: 0 },
+  text: { flexShrink: 1, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

@@ -17,19 +17,17 @@ interface ValueProps {
 export function Value({ value, unit, tone = 'main', hero = false }: ValueProps): ReactElement {
   const variant = hero ? 'heroValue' : 'value';
 
-  if (value === null) {
-    return (
-      <AppText variant={variant} tone="quiet" aria-label="No value">
-        –
-      </AppText>
-    );
-  }
-
   return (
     <View style={styles.row}>
-      <ShadedText variant={variant} tone={tone}>
-        {value}
-      </ShadedText>
+      {value === null ? (
+        <AppText variant={variant} tone="quiet" aria-label="No value">
+          –
+        </AppText>
+      ) : (
+        <ShadedText variant={variant} tone={tone}>
+          {value}
+        </ShadedText>
+      )}
       {unit ? (
         <AppText variant="strong" tone="supporting">
           {unit}

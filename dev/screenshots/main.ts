@@ -16,7 +16,12 @@ const FOLDER = 'screenshots';
 async function walk(phone: Phone, steps: Steps): Promise<void> {
   for (const [name, step] of Object.entries(steps)) {
     console.log(name);
-    await step(phone);
+    try {
+      await step(phone);
+    } catch (error) {
+      await phone.page.screenshot({ path: `${FOLDER}/stuck.png` });
+      throw new Error(`Stuck at ${name}. See ${FOLDER}/stuck.png.`, { cause: error });
+    }
     await takePictures(phone.page, FOLDER, name);
   }
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { BarChart } from '@/components/charts/BarChart';
+import { AppText } from '@/components/text/AppText';
 import { figuresByDay } from '@/domain/insights/figures';
 import { type Metric, METRIC_FACTS } from '@/domain/metrics';
 import type { DaySummary } from '@/domain/readings/daySummary';
@@ -37,6 +38,9 @@ export function DailyBars({
   const limits = useLimits(wearerId, metric);
   const figures = figuresByDay(summaries, metric);
   const days = daysIn(period);
+  if (figures.length === 0) {
+    return <AppText tone="supporting">Each day gets a bar here once it has a reading.</AppText>;
+  }
 
   const bars = days.map((day, index) => {
     const mean = figures.find((each) => each.day === day)?.mean;

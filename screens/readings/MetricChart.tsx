@@ -50,7 +50,7 @@ export function MetricChart({ wearerId, metric, points, ...axis }: MetricChartPr
 
   function describePoint({ x }: { x: number }): string {
     const point = points.find((each) => each.x === x);
-    return point ? `${axis.formatX(x)}: ${formatWithUnit(point.value, units)}` : '';
+    return point ? `${axis.formatX(x)} · ${formatWithUnit(point.value, units)}` : '';
   }
 
   return (
