@@ -1,11 +1,17 @@
-import { doc, type Firestore, runTransaction, writeBatch } from 'firebase/firestore/lite';
+import {
+  doc,
+  type Firestore,
+  runTransaction,
+  type Transaction,
+  writeBatch,
+} from 'firebase/firestore/lite';
 
 import { paths, SERVER_FORMAT } from '@/domain/paths';
 import { isReading, type Reading, type Row, rowSchema, tombstoneOf } from '@/domain/reading';
 import { type Latest, latestSchema } from '@/domain/readings/latest';
 import type { Day } from '@/domain/time/day';
 import { createParseDocuments } from '@/services/backend/parseDocuments';
-import { type BackendServices, createRequest } from '@/services/backend/request';
+import { type BackendServices, createRequest, throwAsFailure } from '@/services/backend/request';
 import { summaryChange } from '@/services/backend/summaryChange';
 
 /** Each write changes readings and their day's summary together, or not at all. */
@@ -27,6 +33,13 @@ export function createReadingWrites(db: Firestore, services: BackendServices): R
   const parse = createParseDocuments(services.reportError);
   const format = SERVER_FORMAT;
 
+  // The SDK repeats a commit that met a conflict. A failed read is left to our own backoff.
+  function transact<Result>(steps: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    return request(() =>
+      runTransaction(db, (transaction) => steps(transaction).catch(throwAsFailure)),
+    );
+  }
+
   return {
     add(userId, day, readings) {
       const batch = writeBatch(db);
@@ -38,31 +51,27 @@ export function createReadingWrites(db: Firestore, services: BackendServices): R
     },
 
     remove: ({ userId, id }) =>
-      request(() =>
-        runTransaction(db, async (transaction) => {
-          const ref = doc(db, paths.readings(userId), id);
-          // The stored copy is the one that was counted: another phone may have sent it.
-          const [stored] = parse(rowSchema, [await transaction.get(ref)]);
-          if (!isReading(stored)) return;
-          const change = summaryChange(stored.day, [stored], -1);
-          transaction.set(ref, { ...tombstoneOf(stored), format });
-          transaction.set(doc(db, paths.days(userId), stored.day), change, { merge: true });
-        }),
-      ),
+      transact(async (transaction) => {
+        const ref = doc(db, paths.readings(userId), id);
+        // The stored copy is the one that was counted: another phone may have sent it.
+        const [stored] = parse(rowSchema, [await transaction.get(ref)]);
+        if (!isReading(stored)) return;
+        const change = summaryChange(stored.day, [stored], -1);
+        transaction.set(ref, { ...tombstoneOf(stored), format });
+        transaction.set(doc(db, paths.days(userId), stored.day), change, { merge: true });
+      }),
 
     reviseLatest: (userId, readingIds, revise) =>
-      request(() =>
-        runTransaction(db, async (transaction) => {
-          const ref = doc(db, paths.latest, userId);
-          const [current, ...stored] = await Promise.all([
-            transaction.get(ref),
-            ...readingIds.map((id) => transaction.get(doc(db, paths.readings(userId), id))),
-          ]);
-          const rows = parse(rowSchema, stored);
-          const latest = await revise(parse(latestSchema, [current])[0], rows);
-          transaction.set(ref, { ...latest, format });
-          return latest;
-        }),
-      ),
+      transact(async (transaction) => {
+        const ref = doc(db, paths.latest, userId);
+        const [current, ...stored] = await Promise.all([
+          transaction.get(ref),
+          ...readingIds.map((id) => transaction.get(doc(db, paths.readings(userId), id))),
+        ]);
+        const rows = parse(rowSchema, stored);
+        const latest = await revise(parse(latestSchema, [current])[0], rows);
+        transaction.set(ref, { ...latest, format });
+        return latest;
+      }),
   };
 }
