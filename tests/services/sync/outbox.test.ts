@@ -1,5 +1,3 @@
-import { connectFirestoreEmulator } from 'firebase/firestore/lite';
-
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import {
   eachOnce,
@@ -10,7 +8,9 @@ import {
 } from '@/tests/services/sync/holdings';
 import {
   aFaultyRoute,
+  aWearerOnPorts,
   deleteRow,
+  firstOnServer,
   receive,
   receiveAt,
   reconnect,
@@ -18,14 +18,9 @@ import {
   unsentCount,
   warningsOn,
 } from '@/tests/services/sync/steps';
-import { aPhone, aWearer, onServer, type UserPhone } from '@/tests/support/phones';
-import { admin } from '@/tests/support/server/admin';
+import { aWearer, onServer, type UserPhone } from '@/tests/support/phones';
 import { eventually } from '@/tests/support/server/eventually';
 import { aReading, NOON } from '@/tests/support/server/records';
-
-function firstOnServer(phone: UserPhone, collection: 'readings' | 'alerts') {
-  return eventually(collection, async () => (await onServer(phone, collection))[0]);
-}
 
 describe('offline', () => {
   test('readings are shown at once and outlast a restart', async () => {
@@ -137,13 +132,9 @@ describe('a connection that goes silent', () => {
     expect(await onServer(phone, 'readings')).toEqual([]);
   });
 
-  /** Only readings take the silent route. */
   async function aWearerWithStuckUpload() {
-    const { proxy, server } = await aFaultyRoute();
-    const phone = { ...aPhone(), user: await admin.createAccount() };
-    connectFirestoreEmulator(phone.run().clients.rest, server.host, proxy.port);
-    await phone.signIn(phone.user);
-    await phone.pair();
+    const { proxy } = await aFaultyRoute();
+    const phone = await aWearerOnPorts({ readingsPort: proxy.port });
     proxy.goSilent();
     await Promise.all([proxy.nextLoss(), receiveAt(phone, NOON, 'hr', 70)]);
     return { proxy, phone };

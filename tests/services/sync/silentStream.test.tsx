@@ -1,22 +1,19 @@
 // Runs on Firestore's React Native build. Under Node a new stream would reuse the dead connection.
 import { SECOND_MS } from '@/domain/time/durations';
-import { aFaultyRoute, receive } from '@/tests/services/sync/steps';
-import { aWearer, onServer } from '@/tests/support/phones';
-import { eventually } from '@/tests/support/server/eventually';
+import { aFaultyRoute, aWearerOnPorts, firstOnServer } from '@/tests/services/sync/steps';
+import { onServer } from '@/tests/support/phones';
 
-test('an alert that is lost on a silent connection goes out again on a new one', async () => {
-  const { proxy, server } = await aFaultyRoute();
-  const phone = await aWearer({ server });
+test('an alert that is lost on a silent connection goes out on a new one after 15 s', async () => {
+  const { proxy } = await aFaultyRoute();
+  const phone = await aWearerOnPorts({ streamsPort: proxy.port });
   await phone.settle();
   proxy.goSilent();
-  // With an upload already stuck, the alert is the only thing that the second reading sends.
-  await Promise.all([proxy.nextLoss(), receive(phone, 'hr', 70)]);
-  phone.bracelet.sendReading('spo2', 85);
-  await proxy.nextLoss();
+  phone.bracelet.sendReading('hr', 130);
+  await Promise.all([proxy.nextLoss(), firstOnServer(phone, 'readings')]);
   proxy.recover();
+  expect(await onServer(phone, 'alerts')).toEqual([]);
 
   await phone.clock.advance(15 * SECOND_MS);
 
-  await eventually('the alert', async () => (await onServer(phone, 'alerts')).length > 0);
-  expect(await onServer(phone, 'alerts')).toMatchObject([{ metric: 'spo2', value: 85 }]);
+  expect(await firstOnServer(phone, 'alerts')).toMatchObject({ value: 130 });
 });

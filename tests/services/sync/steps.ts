@@ -1,9 +1,13 @@
+import { connectFirestoreEmulator } from 'firebase/firestore/lite';
+
 import { until } from '@/dev/phone/until';
 import { type NetworkProxy, startProxy } from '@/dev/proxy';
 import type { Metric } from '@/domain/metrics';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import { heldOnScreen, publishedBy } from '@/tests/services/sync/holdings';
-import { phoneOf, TEST_SERVER, type UserPhone } from '@/tests/support/phones';
+import { aPhone, onServer, phoneOf, TEST_SERVER, type UserPhone } from '@/tests/support/phones';
+import { admin } from '@/tests/support/server/admin';
+import { eventually } from '@/tests/support/server/eventually';
 
 const proxies: NetworkProxy[] = [];
 
@@ -14,6 +18,24 @@ export async function aFaultyRoute() {
   const proxy = await startProxy({ targetPort: TEST_SERVER.firestorePort, roundTripMs: 0 });
   proxies.push(proxy);
   return { proxy, server: { ...TEST_SERVER, firestorePort: proxy.port } };
+}
+
+/** Readings can reach Firestore by one port, and alerts and listeners by another. */
+export async function aWearerOnPorts({
+  readingsPort = TEST_SERVER.firestorePort,
+  streamsPort = TEST_SERVER.firestorePort,
+}) {
+  const server = { ...TEST_SERVER, firestorePort: streamsPort };
+  const user = await admin.createAccount();
+  const phone = aPhone({ server });
+  connectFirestoreEmulator(phone.run().clients.rest, server.host, readingsPort);
+  await phone.signIn(user);
+  await phone.pair();
+  return { ...phone, user };
+}
+
+export function firstOnServer(phone: UserPhone, collection: 'readings' | 'alerts') {
+  return eventually(collection, async () => (await onServer(phone, collection))[0]);
 }
 
 /** Another phone of the same wearer, paired too. */
@@ -55,6 +77,8 @@ export async function settleAll(...phones: UserPhone[]) {
   await Promise.all(phones.map(reconnect));
   for (const phone of phones) {
     const published = await publishedBy(phone);
+    // Now and then the emulator stops updating a listener that was opened just after a kill.
+    await phone.run().services.backend.streams.restart();
     await until(phone.account().readings.latest, ({ revision }) => revision >= published.revision);
   }
 }

@@ -50,9 +50,10 @@ test('a backlog of several batches, partly sent by the other phone, is stored on
 });
 
 test('a reading deleted on one phone is not brought back by the other’s backlog', async () => {
-  const { first, second } = await twoPhonesAfter(70, 80);
+  const first = await aWearer();
+  const second = await aSecondPhone(first);
   second.network.goOffline();
-  await receiveAt(second, NOON + 2 * MINUTE_MS, 'hr', 80);
+  await Promise.all([receive(first, 'hr', 70, 80), receive(second, 'hr', 70, 80)]);
 
   await deleteRow(first, 80);
   await first.settle();
