@@ -5,7 +5,8 @@ import type { DayRange } from '@/domain/time/period';
 /** Each key is a prefix of the more exact ones. */
 export const queryKeys = {
   stored: ['stored'],
-  storedDays: ({ first, last }: DayRange): string[] => ['stored', first, last],
+  storedDays: ({ first, last }: DayRange): string[] => ['stored', 'days', first, last],
+  storedSummaries: ({ first, last }: DayRange): string[] => ['stored', 'summaries', first, last],
   server: ['server'],
   wearer: (wearerId: string): string[] => ['server', wearerId],
 };

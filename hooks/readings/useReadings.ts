@@ -13,7 +13,7 @@ import type { Period } from '@/domain/time/period';
 import { queryKeys } from '@/hooks/queryClient';
 import { fetchDay } from '@/hooks/readings/fetchDay';
 import { type Loadable, toLoadable } from '@/hooks/readings/loadable';
-import { useStoredDays } from '@/hooks/readings/useStoredDays';
+import { useStoredDays } from '@/hooks/readings/useStored';
 import { useIsOwn } from '@/hooks/readings/useWearer';
 import { type Action, useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';

@@ -1,13 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import { type DaySummary, hasReadings } from '@/domain/readings/daySummary';
-import { summaryOnScreen } from '@/domain/readings/storedDay';
 import type { DayRange } from '@/domain/time/period';
 import { queryKeys } from '@/hooks/queryClient';
 import { type Loadable, toLoadable } from '@/hooks/readings/loadable';
-import { useStoredDays } from '@/hooks/readings/useStoredDays';
+import { useStoredSummaries } from '@/hooks/readings/useStored';
 import { useIsOwn } from '@/hooks/readings/useWearer';
 import { useServices } from '@/hooks/useServices';
 import { useAccount } from '@/hooks/useSession';
@@ -18,13 +16,13 @@ export function useSummaries(wearerId: string, days: DayRange): Loadable<DaySumm
   const { queries } = useServices().backend;
   const { readings } = useAccount();
   const isOwn = useIsOwn(wearerId);
-  const stored = useStoredDays(wearerId, days);
+  const stored = useStoredSummaries(wearerId, days);
 
   async function fetchSummaries(): Promise<DaySummary[]> {
     const summaries = await queries.summaries(wearerId, days);
     if (isOwn) {
       await readings.keepSummaries(summaries);
-      await client.refetchQueries({ queryKey: queryKeys.storedDays(days) });
+      await client.refetchQueries({ queryKey: queryKeys.storedSummaries(days) });
     }
     return summaries;
   }
@@ -35,9 +33,6 @@ export function useSummaries(wearerId: string, days: DayRange): Loadable<DaySumm
     subscribed: useIsFocused(),
   });
 
-  const summaries = useMemo(
-    () => (isOwn ? stored?.map(summaryOnScreen) : (query.data ?? [])),
-    [isOwn, stored, query.data],
-  );
+  const summaries = isOwn ? stored : (query.data ?? []);
   return toLoadable(summaries, summaries?.some(hasReadings) ?? false, query);
 }
