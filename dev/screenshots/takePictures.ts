@@ -15,11 +15,14 @@ export async function takePictures(page: Page, folder: string, name: string): Pr
   await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
 
   for (const scheme of ['light', 'dark'] as const) {
-    await switchTo(page, scheme);
     for (const size of SIZES) {
       await page.setViewportSize(size);
       await page.waitForTimeout(REDRAW_MS);
-      await page.screenshot({ path: `${folder}/${size.width}-${scheme}/${name}.png` });
+      // A switch that was slow to render can still land during the picture.
+      do {
+        await switchTo(page, scheme);
+        await page.screenshot({ path: `${folder}/${size.width}-${scheme}/${name}.png` });
+      } while ((await shownScheme(page)) !== scheme);
     }
   }
 }
