@@ -24,18 +24,12 @@ export const NEWCOMER: Steps = {
     await press('Create an account');
     await press('Create account');
   },
-  async pairDevice({ page, press, see, type }) {
+  async pairDevice({ press, see, type }) {
     await type('Your name', 'Margaret Featherstonehaugh');
     await type('Email', `margaret.${Date.now()}@example.com`);
     await type('Password', 'a long password');
     await press('Create account');
-    await see(/Wristward Band|What shall we call you/);
-    // The app asks for the name again when it has not heard of the new profile.
-    if (await page.getByText('What shall we call you').isVisible()) {
-      await type('Your name', 'Margaret Featherstonehaugh');
-      await press('Continue');
-      await see('Wristward Band');
-    }
+    await see('Wristward Band');
   },
   async pairWithBluetoothOff({ see, setFault }) {
     await setFault('bluetoothOff', true);

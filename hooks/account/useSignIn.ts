@@ -24,7 +24,11 @@ export function useSignUp(): Action<Credentials & { displayName: string }> {
   return useAction(async ({ email, password, displayName }) => {
     await backend.auth.signUp(email, password);
     await waitUntil(clock, REQUEST_LIMIT_MS, session.state, ({ status }) => status === 'signedIn');
-    await (await session.account())?.settings.saveProfile({ displayName });
+    const settings = (await session.account())?.settings;
+    if (!settings) return;
+    // Saved any sooner, the profile could cross with the server's first answer that there is none.
+    await waitUntil(clock, REQUEST_LIMIT_MS, settings.state, ({ isLoaded }) => isLoaded);
+    await settings.saveProfile({ displayName });
   });
 }
 
