@@ -93,7 +93,7 @@ const importDirections = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['**/.expo/', '**/dist/', 'functions/lib/', 'scratch*/']),
+  globalIgnores(['**/.expo/', '**/dist/', 'functions/lib/']),
   expo,
   {
     rules: {

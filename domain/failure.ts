@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-const MESSAGES = {
+import { MAX_CARERS, MAX_INVITATIONS_PER_DAY } from '@/domain/account/careLink';
+import { MAX_CODES_PER_DAY } from '@/domain/account/credentials';
+
+export const FAILURE_MESSAGES = {
   unreachable: 'Wristward cannot be reached. Check your connection and try again.',
   timeout: 'This is taking too long. Please try again.',
   refused: 'You do not have access to this.',
@@ -14,15 +17,15 @@ const MESSAGES = {
   codeExpired: 'That code has expired. Ask for a new one.',
   codeUsed: 'That code has already been used. Ask for a new one.',
   tooManyTries: 'Too many wrong tries. Ask for a new code.',
-  tooManyCodes: 'This address has had 10 codes in a day. Try again tomorrow.',
+  tooManyCodes: `This address has had ${MAX_CODES_PER_DAY} codes in a day. Try again tomorrow.`,
   mailDown: 'We could not send the email just now. Please try again in a few minutes.',
   addressUnproven: 'Confirm your email address first.',
   accountBeingDeleted: 'This account is still being deleted. Try again in a few minutes.',
   inviteSelf: 'That is your own address. Enter your carer’s.',
   alreadyInvited: 'You have already invited this person.',
   alreadyCarer: 'This person already follows you.',
-  tooManyCarers: 'You can have up to 10 carers. Remove one to invite another.',
-  tooManyInvitations: 'You have sent 20 invitations in a day. Try again tomorrow.',
+  tooManyCarers: `You can have up to ${MAX_CARERS} carers. Remove one to invite another.`,
+  tooManyInvitations: `You have sent ${MAX_INVITATIONS_PER_DAY} invitations in a day. Try again tomorrow.`,
   invitationGone: 'That invitation is no longer open.',
   notFollowing: 'You no longer follow this person.',
   deviceUnreachable: 'Could not connect. Keep the bracelet close to the phone and try again.',
@@ -31,11 +34,11 @@ const MESSAGES = {
   cannotText: 'This phone could not open a text message.',
 } as const;
 
-export type FailureReason = keyof typeof MESSAGES;
+export type FailureReason = keyof typeof FAILURE_MESSAGES;
 
 /** How a Cloud Function names its refusal, in the error's `details`. */
 export const failureDetailsSchema = z.object({
-  reason: z.enum(Object.keys(MESSAGES) as FailureReason[]),
+  reason: z.enum(Object.keys(FAILURE_MESSAGES) as FailureReason[]),
 });
 
 /** An expected way for something to go wrong, with words fit to show. */
@@ -44,7 +47,7 @@ export class Failure extends Error {
     readonly reason: FailureReason,
     cause?: unknown,
   ) {
-    super(MESSAGES[reason], { cause });
+    super(FAILURE_MESSAGES[reason], { cause });
   }
 
   static from(error: unknown): Failure {

@@ -1,6 +1,3 @@
-/** Every Firestore document carries this in its `format` field. */
-export const SERVER_FORMAT = 1;
-
 /** Where the documents that phones can read live in Firestore. */
 export const paths = {
   users: 'users',

@@ -1,7 +1,7 @@
 import {
   defaultSchedule,
   nextRunAt,
-  quietAfter,
+  goneQuietAt,
   type Schedule,
   scheduleFormSchema,
 } from '@/domain/schedule';
@@ -58,19 +58,19 @@ test('quiet hours whose end is skipped by the clocks end at the change', () => {
 });
 
 test('silence is worrying after three intervals', () => {
-  expect(quietAfter({ ...HOURLY, intervalMin: 30 }, at('12:00'), LONDON)).toBe(at('13:30'));
+  expect(goneQuietAt({ ...HOURLY, intervalMin: 30 }, at('12:00'), LONDON)).toBe(at('13:30'));
 });
 
 test('quiet hours do not count as silence', () => {
-  expect(quietAfter(HOURLY, at('21:00:30'), LONDON)).toBe(at('09:00:30', TOMORROW));
+  expect(goneQuietAt(HOURLY, at('21:00:30'), LONDON)).toBe(at('09:00:30', TOMORROW));
 });
 
 test('after a reading in quiet hours, silence is counted from their end', () => {
-  expect(quietAfter(HOURLY, at('03:00'), LONDON)).toBe(at('10:00'));
+  expect(goneQuietAt(HOURLY, at('03:00'), LONDON)).toBe(at('10:00'));
 });
 
 test('with the scheduler off, silence is worrying after twelve hours', () => {
-  expect(quietAfter({ ...HOURLY, enabled: false }, at('15:00'), LONDON)).toBe(
+  expect(goneQuietAt({ ...HOURLY, enabled: false }, at('15:00'), LONDON)).toBe(
     at('03:00', TOMORROW),
   );
 });

@@ -68,7 +68,7 @@ export function nextRunAt(
 }
 
 /** When silence since the newest reading becomes worrying. Quiet hours do not count. */
-export function quietAfter(schedule: Schedule, newestTakenAt: number, zone: Zone): number {
+export function goneQuietAt(schedule: Schedule, newestTakenAt: number, zone: Zone): number {
   if (!schedule.enabled) return newestTakenAt + UNSCHEDULED_SILENCE_MS;
   let at = newestTakenAt;
   let remainingMs = MISSED_RUNS_BEFORE_WORRY * schedule.intervalMin * MINUTE_MS;

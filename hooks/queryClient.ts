@@ -4,6 +4,7 @@ import type { DayRange } from '@/domain/time/period';
 
 /** Each key is a prefix of the more exact ones. */
 export const queryKeys = {
+  all: [],
   stored: ['stored'],
   storedDays: ({ first, last }: DayRange): string[] => ['stored', 'days', first, last],
   storedSummaries: ({ first, last }: DayRange): string[] => ['stored', 'summaries', first, last],

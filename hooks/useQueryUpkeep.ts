@@ -24,12 +24,12 @@ export function useQueryUpkeep(): void {
       });
     }
 
-    function onFollowingChange(now: FollowingState, before: FollowingState): void {
-      const stillFollowed = acceptedWearerIds(now.links ?? []);
+    function onFollowingChange(next: FollowingState, before: FollowingState): void {
+      const stillFollowed = acceptedWearerIds(next.links ?? []);
       for (const wearerId of acceptedWearerIds(before.links ?? [])) {
         const queryKey = queryKeys.wearer(wearerId);
         if (!stillFollowed.includes(wearerId)) client.removeQueries({ queryKey });
-        else if (now.latest[wearerId] !== before.latest[wearerId]) refresh(queryKey);
+        else if (next.latest[wearerId] !== before.latest[wearerId]) refresh(queryKey);
       }
     }
 
@@ -42,7 +42,7 @@ export function useQueryUpkeep(): void {
       ),
       following.subscribe(onFollowingChange),
       network.onChange(() => refresh(queryKeys.server)),
-      foreground.onChange(() => refresh([])),
+      foreground.onChange(() => refresh(queryKeys.all)),
       () => client.removeQueries(),
     );
   }, [client, foreground, network, userId, readings, following]);

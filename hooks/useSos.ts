@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { Failure, type FailureReason } from '@/domain/failure';
+import { FAILURE_MESSAGES, type FailureReason } from '@/domain/failure';
 import { paths } from '@/domain/paths';
 import {
   asSeenOn,
@@ -82,7 +82,7 @@ export function useFollowedSosEvent(wearerId: string, eventId: string): Live<Sos
 export function useReachContact(event: SosEvent): Record<'call' | 'text', (phone: string) => void> {
   const { linking } = useServices();
   const { sos } = useAccount();
-  const explain = (reason: FailureReason): void => showToast(new Failure(reason).message, 'high');
+  const explain = (reason: FailureReason): void => showToast(FAILURE_MESSAGES[reason], 'high');
   return {
     call: (phone) => void linking.call(phone).catch(() => explain('cannotCall')),
     text: (phone) => void sos.text.compose(event, [phone]).catch(() => explain('cannotText')),

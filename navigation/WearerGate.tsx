@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { LoadingCard } from '@/components/feedback/LoadingCard';
 import { PushedHeader } from '@/components/layout/Header';
 import { Page } from '@/components/layout/Page';
-import { Failure } from '@/domain/failure';
+import { FAILURE_MESSAGES } from '@/domain/failure';
 import { useFollowedLink, useFollowing } from '@/hooks/account/useCare';
 import { useIsOwn } from '@/hooks/readings/useWearer';
 import { useStackNavigation } from '@/navigation/routes';
@@ -26,7 +26,7 @@ export function WearerGate({
 
   useEffect(() => {
     if (!hasEnded || !isFocused) return;
-    showToast(new Failure('notFollowing').message, 'accent');
+    showToast(FAILURE_MESSAGES.notFollowing, 'accent');
     navigation.popToTop();
   }, [hasEnded, isFocused, navigation]);
 

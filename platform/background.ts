@@ -31,6 +31,6 @@ export function createBackground(): Background {
     defineTask,
     stayAwake: () => Promise.resolve(),
     allowSleep: () => Promise.resolve(),
-    staysAwake: () => true,
+    isKeptAwake: () => true,
   };
 }

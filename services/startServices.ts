@@ -24,7 +24,7 @@ export function startServices(services: Services): Session {
     await Promise.all([account.wake(), catchUpWithAlerts(account.userId)]);
     await account.bracelet.awaitHistory();
     await account.flush();
-    if (foreground.isInFront() || background.staysAwake()) return;
+    if (foreground.isInFront() || background.isKeptAwake()) return;
 
     // The phone ends the app when this returns, so nothing may be left under way.
     await account.bracelet.connection.release();

@@ -2,6 +2,7 @@ import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
+import { formatNumber } from '@/domain/numberText';
 import { space } from '@/theme/layout';
 
 /** The area inside a chart's axes. */
@@ -27,7 +28,7 @@ export function usePlot(yDomain: [number, number]): Plot {
   const yScale = scaleLinear(yDomain, [bottom, top]).nice(TICK_COUNT);
   const yTicks = yScale
     .ticks(TICK_COUNT)
-    .map((tick) => ({ y: yScale(tick), text: tick.toLocaleString('en-GB') }));
+    .map((tick) => ({ y: yScale(tick), text: formatNumber(tick) }));
   const longestTick = Math.max(...yTicks.map(({ text }) => text.length));
   const left = longestTick * TICK_CHARACTER_WIDTH + space.md;
 

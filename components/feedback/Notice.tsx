@@ -24,14 +24,14 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const colors = useColors();
-  const isFailure = tone === 'high';
-  useAnnouncement(isFailure ? text : undefined);
+  const isUrgent = tone === 'high';
+  useAnnouncement(isUrgent ? text : undefined);
 
   return (
     <View style={[styles.notice, tint(colors, tone)]}>
       <View style={styles.message}>
         <Icon name={icon} tone={tone} />
-        <AppText role={isFailure ? 'alert' : undefined}>{text}</AppText>
+        <AppText role={isUrgent ? 'alert' : undefined}>{text}</AppText>
       </View>
       {action && (
         <Button variant="secondary" {...action} style={{ backgroundColor: colors.card }} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Chip, type ChipProps } from '@/components/feedback/Chip';
-import type { Status } from '@/domain/reading';
+import type { Status } from '@/domain/readings/reading';
 
 const BADGES: Record<Status, ChipProps> = {
   normal: { label: 'Normal', icon: 'checkmark-circle' },

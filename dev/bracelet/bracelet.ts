@@ -1,4 +1,4 @@
-import { createGenericDevice, type DeviceFacts, type GenericDevice } from '@/dev/bracelet/device';
+import { createGenericDevice, type GenericDevice } from '@/dev/bracelet/device';
 import { createFrameMemory, type MemoryControls } from '@/dev/bracelet/frameMemory';
 import { createSensors, type SensorControls } from '@/dev/bracelet/sensors';
 import { type Command, type FrameBody, type FrameStamp, onCommand } from '@/dev/bracelet/uart';
@@ -29,16 +29,12 @@ export interface SimulatedBracelet extends GenericDevice, SensorControls, Memory
   keep(frame: FrameToSend): void;
 }
 
-export function createSimulatedBracelet(
-  clock: Clock,
-  facts: Partial<DeviceFacts> = {},
-): SimulatedBracelet {
+export function createSimulatedBracelet(clock: Clock): SimulatedBracelet {
   const device = createGenericDevice({
     bleId: BRACELET.bleId,
     name: BRACELET.name,
     rssi: -52,
     characteristics: ['commands', 'frames', 'battery', 'firmware'],
-    ...facts,
   });
   const commands: ReceivedCommand[] = [];
   const memory = createFrameMemory(device);

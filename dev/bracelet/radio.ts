@@ -16,8 +16,7 @@ const BRIEF_WAIT_MS = 15 * SECOND_MS;
 const ADVERTISING_INTERVAL_MS = SECOND_MS;
 
 export type Bluetooth = 'on' | 'off' | 'unsupported';
-/** `unasked` reads as denied until the app asks, and is then granted. */
-export type Permission = 'granted' | 'denied' | 'unasked';
+export type Permission = 'granted' | 'denied';
 
 export interface SimulatedRadio extends Radio {
   add(device: SimulatedDevice): void;
@@ -100,10 +99,7 @@ export function createSimulatedRadio(clock: Clock, nearby: SimulatedDevice[]): S
     scan,
     state: async () => state(),
     onStateChange: stateChanges.on,
-    async requestAccess() {
-      if (permission === 'unasked') permission = 'granted';
-      return state();
-    },
+    requestAccess: async () => state(),
     async connect(bleId, options) {
       const device = await reach(bleId, options);
       const wasInterrupted = options.signal.aborted || !inRange().includes(device);

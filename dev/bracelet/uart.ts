@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { GenericDevice } from '@/dev/bracelet/device';
 import { PACKET_BYTES } from '@/dev/bracelet/link';
 import { metricSchema, type MetricValue } from '@/domain/metrics';
-import type { Stages } from '@/domain/reading';
+import type { Stages } from '@/domain/readings/reading';
 
 const NEWLINE = 0x0a;
 

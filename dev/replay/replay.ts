@@ -9,14 +9,15 @@ import type { CapturedPacket } from '@/dev/replay/capture';
 import type { ManualClock } from '@/dev/standIns/manualClock';
 import type { Alert } from '@/domain/alerts/alert';
 import { METRICS } from '@/domain/metrics';
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
 import { readingsOnScreen } from '@/domain/readings/readingsOnScreen';
 import { defaultSchedule } from '@/domain/schedule';
 import type { SosEvent } from '@/domain/sos/sosEvent';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
 import { type Account, openAccount } from '@/services/account/account';
+import { CAUGHT_UP } from '@/services/account/caughtUp';
 import { stopAll, type Unsubscribe } from '@/services/async/signal';
-import { createLocalStore } from '@/services/storage/localStore';
+import { createLocalStore, serialise } from '@/services/storage/localStore';
 
 const WEARER = { userId: 'wearer', email: 'wearer@example.com', phoneId: 'replay' };
 const PAIRED_FOR_MS = 30 * DAY_MS;
@@ -38,7 +39,7 @@ async function contentsOf({ readings, inbox, sos }: Account): Promise<PhoneConte
   const days = await readings.storedDays(readings.daysWithReadings());
   return {
     readings: sortBy(
-      METRICS.flatMap((metric) => readingsOnScreen(days, metric, undefined)),
+      METRICS.flatMap((metric) => readingsOnScreen(days, metric)),
       ['takenAt'],
     ),
     alerts: sortBy(inbox.state.getState().own, ['createdAt']),
@@ -58,8 +59,12 @@ async function play(
   for (const { at, characteristic, bytes, lineNumber } of packets) {
     // Packets at one time come as a burst, and are saved together as on a phone.
     const waitMs = at - clock.now();
-    if (waitMs !== 0) await clock.advance(Math.max(waitMs, 0));
-    if (waitMs < 0) clock.jump(waitMs);
+    if (waitMs > 0) await clock.advance(waitMs);
+    if (waitMs < 0) {
+      // The phone's clock was set back. Earlier packets are saved first.
+      await clock.advance(0);
+      clock.jump(waitMs);
+    }
 
     const badLinesBefore = bracelet.badLineCount.getState();
     device.notify(characteristic, bytes);
@@ -86,7 +91,7 @@ export async function replay(packets: CapturedPacket[], zoneName: string): Promi
   const phone = createPhoneParts(startAt, zoneName);
   phone.network.goOffline();
 
-  const disk = new Map([['replay/caughtUp', JSON.stringify({ format: 1, value: true })]]);
+  const disk = new Map([[`replay/${CAUGHT_UP}`, serialise(true)]]);
   const { services, closeFirebase } = createAppRun(phone, {
     name: uuidV4(),
     disk,

@@ -8,17 +8,17 @@ import { type CareLink, careLinkKey } from '@/domain/account/careLink';
 import { DEFAULT_PREFERENCES, type User } from '@/domain/account/user';
 import type { Alert } from '@/domain/alerts/alert';
 import { alertFor } from '@/domain/alerts/outOfRange';
-import type { Device } from '@/domain/bracelet/device';
+import { type Device, deviceIdOf } from '@/domain/bracelet/device';
 import { derivedId } from '@/domain/derivedId';
 import { paths } from '@/domain/paths';
-import type { Reading } from '@/domain/reading';
 import { amendSummary, type DaySummary, emptySummary } from '@/domain/readings/daySummary';
 import { type Latest, newestPerMetric, newestTakenAt } from '@/domain/readings/latest';
-import { defaultSchedule, quietAfter } from '@/domain/schedule';
+import type { Reading } from '@/domain/readings/reading';
+import { defaultSchedule, goneQuietAt } from '@/domain/schedule';
+import { withFormat } from '@/domain/serverFormat';
 import type { SosContact } from '@/domain/sos/sosContact';
 import { DAY_MS, SECOND_MS } from '@/domain/time/durations';
 import type { Zone } from '@/domain/time/wallClock';
-import { withFormat } from '@/functions/src/documents';
 
 const { wearer, carer, newcomer } = LOGINS;
 const { userId } = wearer;
@@ -72,7 +72,7 @@ function acceptedBy(login: DevLogin, createdAt: number): CareLink {
 
 function pairedBracelet(pairedAt: number, now: number): Device {
   const { bleId, name, firmware, batteryPercent } = BRACELET;
-  const id = derivedId('device', userId, DEV_PHONE_ID);
+  const id = deviceIdOf(userId, DEV_PHONE_ID);
   return { id, userId, bleId, name, firmware, battery: batteryPercent, pairedAt, lastSyncAt: now };
 }
 
@@ -98,7 +98,7 @@ function latestOf(readings: Reading[], now: number, zone: Zone): Latest {
     battery: BRACELET.batteryPercent,
     lastSyncAt: now,
     utcOffsetMin: zone(now),
-    quietAfter: quietAfter(defaultSchedule(userId), newestTakenAt(newest) ?? now, zone),
+    quietAfter: goneQuietAt(defaultSchedule(userId), newestTakenAt(newest) ?? now, zone),
   };
 }
 

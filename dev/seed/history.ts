@@ -4,8 +4,8 @@ import { range } from 'es-toolkit/math';
 import { LAST_MINUTE, ordinaryDay, type DayValue } from '@/dev/seed/ordinaryDay';
 import { DEFAULT_PREFERENCES } from '@/domain/account/user';
 import { SUPPRESSION_MS } from '@/domain/alerts/suppression';
-import type { Reading } from '@/domain/reading';
 import { fileSample } from '@/domain/readings/filing';
+import type { Reading } from '@/domain/readings/reading';
 import { type Day, shiftDay } from '@/domain/time/day';
 import { MINUTE_MS } from '@/domain/time/durations';
 import {

@@ -2,7 +2,7 @@ import { clamp, range } from 'es-toolkit/math';
 
 import { drift, noise } from '@/dev/seed/noise';
 import type { MetricValue } from '@/domain/metrics';
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
 
 /** A value, at so many minutes after midnight on the wearer's clock. */
 export interface DayValue extends MetricValue, Pick<Reading, 'source' | 'stages'> {

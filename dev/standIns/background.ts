@@ -24,7 +24,7 @@ export function createFakeBackground({
     async allowSleep() {
       isAwake = false;
     },
-    staysAwake: () => isAwake,
+    isKeptAwake: () => isAwake,
     async runTask() {
       if (!task) throw new Error('The app has defined no background task.');
       if (!network.isOnline()) return false;

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+export const MAX_CARERS = 10;
+export const MAX_INVITATIONS_PER_DAY = 20;
+
 export const careLinkSchema = z.object({
   id: z.string(),
   wearerId: z.string(),

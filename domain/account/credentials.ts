@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const CODE_DIGITS = 8;
 export const CODE_LIFETIME_MIN = 10;
+export const MAX_CODES_PER_DAY = 10;
 export const MIN_PASSWORD_LENGTH = 8;
 
 const SIGN_IN_LINK = 'wristward://sign-in?';

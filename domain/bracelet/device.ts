@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-export const LOW_BATTERY_PERCENT = 20;
+import { derivedId } from '@/domain/derivedId';
+
+const LOW_BATTERY_PERCENT = 20;
 export const MAX_DEVICE_TEXT_LENGTH = 100;
 
 export const deviceSchema = z.object({
@@ -17,4 +19,9 @@ export type Device = z.infer<typeof deviceSchema>;
 
 export function isBatteryLow(percent: number | undefined): boolean {
   return percent !== undefined && percent <= LOW_BATTERY_PERCENT;
+}
+
+/** A wearer has one Device for each of their phones. */
+export function deviceIdOf(userId: string, phoneId: string): string {
+  return derivedId('device', userId, phoneId);
 }

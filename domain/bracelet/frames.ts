@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { type Metric, metricSchema } from '@/domain/metrics';
 import { parseJson } from '@/domain/parseJson';
-import { stagesSchema } from '@/domain/reading';
+import { stagesSchema } from '@/domain/readings/reading';
 
 const MAX_LINE_BYTES = 512;
 const LINE_FEED = 0x0a;

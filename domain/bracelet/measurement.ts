@@ -1,7 +1,7 @@
 import type { Units } from '@/domain/account/user';
 import { type Metric, METRIC_FACTS, type MetricValue } from '@/domain/metrics';
-import type { Status } from '@/domain/reading';
 import { describeValue } from '@/domain/readings/format';
+import type { Status } from '@/domain/readings/reading';
 
 export const MEASUREMENT_LIMIT_SECONDS = 60;
 

@@ -1,5 +1,9 @@
 const SFLOAT_NO_VALUE = [0x07ff, 0x0800, 0x07fe, 0x0802, 0x0801];
 
+export function hasBit(bits: number, bit: number): boolean {
+  return (bits & (1 << bit)) !== 0;
+}
+
 /** Reads the Bluetooth SIG's little-endian fields in order. Past the end it throws a RangeError. */
 export class PacketReader {
   private readonly view: DataView;
@@ -19,6 +23,12 @@ export class PacketReader {
 
   uint8(): number {
     return this.view.getUint8(this.skip(1));
+  }
+
+  /** One byte's bits, lowest first. */
+  flags(): boolean[] {
+    const bits = this.uint8();
+    return Array.from({ length: 8 }, (_, bit) => hasBit(bits, bit));
   }
 
   uint16(): number {

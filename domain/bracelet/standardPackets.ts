@@ -1,6 +1,6 @@
 import type { BraceletFrame } from '@/domain/bracelet/frames';
 import type { Characteristic } from '@/domain/bracelet/gatt';
-import { PacketReader } from '@/domain/bracelet/packetReader';
+import { hasBit, PacketReader } from '@/domain/bracelet/packetReader';
 import type { Metric } from '@/domain/metrics';
 import { SECOND_MS } from '@/domain/time/durations';
 import { momentOfWallClock, type Zone } from '@/domain/time/wallClock';
@@ -14,10 +14,6 @@ const DOUBTFUL_SENSOR_BITS = [1, 3, 7, 11, 13, 14, 15];
 type ToMoment = (wallClock: number) => number;
 type Details = Pick<BraceletFrame, 'ts' | 'stored'> & { value2?: number };
 
-function hasBit(flags: number, bit: number): boolean {
-  return (flags & (1 << bit)) !== 0;
-}
-
 function reading(metric: Metric, value: number | undefined, details?: Details): BraceletFrame[] {
   return value === undefined ? [] : [{ type: 'reading', metric, value, ...details }];
 }
@@ -29,33 +25,27 @@ function dated(wallClock: number | undefined, toMoment: ToMoment): Details {
 }
 
 function heartRate(packet: PacketReader): BraceletFrame[] {
-  const flags = packet.uint8();
-  const bpm = hasBit(flags, 0) ? packet.uint16() : packet.uint8();
-  const isOffSkin = hasBit(flags, 2) && !hasBit(flags, 1);
-  return isOffSkin ? [] : reading('hr', bpm);
+  const [isWide, isOnSkin, sensesSkin] = packet.flags();
+  const bpm = isWide ? packet.uint16() : packet.uint8();
+  return sensesSkin && !isOnSkin ? [] : reading('hr', bpm);
 }
 
 function bloodPressure(packet: PacketReader, toMoment: ToMoment): BraceletFrame[] {
-  const flags = packet.uint8();
-  const isKpa = hasBit(flags, 0);
-  const [systolic, diastolic] = [packet.sfloat(), packet.sfloat(), packet.sfloat()].map(
-    (pressure) =>
-      isKpa && pressure !== undefined ? Math.round(pressure * MMHG_PER_KPA) : pressure,
+  const [isKpa, hasDate, hasPulse] = packet.flags();
+  const [systolic, diastolic] = [packet.sfloat(), packet.sfloat()].map((pressure) =>
+    isKpa && pressure !== undefined ? Math.round(pressure * MMHG_PER_KPA) : pressure,
   );
-  const when = dated(hasBit(flags, 1) ? packet.dateTime() : undefined, toMoment);
-  const pulse = hasBit(flags, 2) ? packet.sfloat() : undefined;
+  packet.skip(2); // Mean arterial pressure.
+  const when = dated(hasDate ? packet.dateTime() : undefined, toMoment);
+  const pulse = hasPulse ? packet.sfloat() : undefined;
   return [
     ...reading('bp', systolic, { ...when, value2: diastolic }),
     ...reading('hr', pulse, when),
   ];
 }
 
-function isDoubtful(
-  packet: PacketReader,
-  hasMeasurementStatus: boolean,
-  hasSensorStatus: boolean,
-): boolean {
-  const measurement = hasMeasurementStatus ? packet.uint16() : 0;
+function isDoubtful(packet: PacketReader, hasStatus?: boolean, hasSensorStatus?: boolean): boolean {
+  const measurement = hasStatus ? packet.uint16() : 0;
   const sensor = hasSensorStatus ? packet.uint24() : 0;
   return (
     DOUBTFUL_MEASUREMENT_BITS.some((bit) => hasBit(measurement, bit)) ||
@@ -64,22 +54,21 @@ function isDoubtful(
 }
 
 function oximeterSpot(packet: PacketReader, toMoment: ToMoment): BraceletFrame[] {
-  const flags = packet.uint8();
+  const [hasDate, hasStatus, hasSensorStatus, , isClockUnset] = packet.flags();
   const [spo2, pulse] = [packet.sfloat(), packet.sfloat()];
-  const wallClock = hasBit(flags, 0) ? packet.dateTime() : undefined;
-  if (isDoubtful(packet, hasBit(flags, 1), hasBit(flags, 2))) return [];
-  const isClockUnset = hasBit(flags, 4);
+  const wallClock = hasDate ? packet.dateTime() : undefined;
+  if (isDoubtful(packet, hasStatus, hasSensorStatus)) return [];
   const when = dated(isClockUnset ? undefined : wallClock, toMoment);
   return [...reading('spo2', spo2, when), ...reading('hr', pulse, when)];
 }
 
 function oximeterStream(packet: PacketReader): BraceletFrame[] {
-  const flags = packet.uint8();
+  const [hasFastPair, hasSlowPair, hasStatus, hasSensorStatus] = packet.flags();
   const [spo2, pulse] = [packet.sfloat(), packet.sfloat()];
   // The same pair again, averaged over a shorter and a longer time.
-  if (hasBit(flags, 0)) packet.skip(4);
-  if (hasBit(flags, 1)) packet.skip(4);
-  if (isDoubtful(packet, hasBit(flags, 2), hasBit(flags, 3))) return [];
+  if (hasFastPair) packet.skip(4);
+  if (hasSlowPair) packet.skip(4);
+  if (isDoubtful(packet, hasStatus, hasSensorStatus)) return [];
   return [...reading('spo2', spo2), ...reading('hr', pulse)];
 }
 

@@ -1,6 +1,6 @@
 import { createStreamThinner } from '@/domain/bracelet/streamThinner';
 import type { Metric } from '@/domain/metrics';
-import type { Status } from '@/domain/reading';
+import type { Status } from '@/domain/readings/reading';
 import { at } from '@/tests/support/readings/samples';
 
 function value(time: string, status: Status = 'normal', metric: Metric = 'hr') {

@@ -1,5 +1,5 @@
 import type { Metric } from '@/domain/metrics';
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
 import { MINUTE_MS } from '@/domain/time/durations';
 
 type Streamed = Pick<Reading, 'metric' | 'status' | 'takenAt'>;

@@ -1,12 +1,12 @@
 import { clamp, median } from 'es-toolkit/math';
 
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
 import type { Day } from '@/domain/time/day';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
 
 const SHORTEST_GAP_MS = 5 * MINUTE_MS;
 const LONGEST_JOIN_MS = 150 * MINUTE_MS;
-const USUAL_STEPS_IN_A_GAP = 2.5;
+const USUAL_SPACINGS_IN_A_GAP = 2.5;
 
 export interface DayAxis {
   start: number;
@@ -22,12 +22,12 @@ export function dayAxis(
 ): DayAxis {
   const offsetsMs = oldestFirst.map(({ utcOffsetMin }) => utcOffsetMin * MINUTE_MS);
   const times = oldestFirst.map(({ takenAt }) => takenAt);
-  const steps = times.slice(1).map((time, index) => time - (times[index] ?? time));
-  const usualStep = steps.length > 0 ? median(steps) : 0;
+  const spacingsMs = times.slice(1).map((time, index) => time - (times[index] ?? time));
+  const usualSpacingMs = spacingsMs.length > 0 ? median(spacingsMs) : 0;
 
   return {
     start: Date.parse(day) - (offsetsMs[0] ?? 0),
     end: Date.parse(day) + DAY_MS - (offsetsMs[offsetsMs.length - 1] ?? 0),
-    maxGapMs: clamp(usualStep * USUAL_STEPS_IN_A_GAP, SHORTEST_GAP_MS, LONGEST_JOIN_MS),
+    maxGapMs: clamp(usualSpacingMs * USUAL_SPACINGS_IN_A_GAP, SHORTEST_GAP_MS, LONGEST_JOIN_MS),
   };
 }

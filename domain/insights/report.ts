@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit/math';
 
 import type { Units } from '@/domain/account/user';
-import { countOf } from '@/domain/countOf';
 import { type Figures, figuresByDay, figuresOf } from '@/domain/insights/figures';
 import { isDaily, METRIC_FACTS, METRICS } from '@/domain/metrics';
+import { countOf } from '@/domain/numberText';
 import type { DaySummary } from '@/domain/readings/daySummary';
 import { BP_CAVEAT, DISCLAIMER, formatValue, formatWithUnit } from '@/domain/readings/format';
 import { formatDay } from '@/domain/time/day';

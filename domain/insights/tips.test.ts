@@ -1,7 +1,7 @@
 import { chooseTips, type Tip } from '@/domain/insights/tips';
 import { type Metric, METRICS } from '@/domain/metrics';
-import type { Reading } from '@/domain/reading';
 import { newestPerMetric } from '@/domain/readings/latest';
+import type { Reading } from '@/domain/readings/reading';
 import { june } from '@/tests/support/readings/samples';
 import { aReading } from '@/tests/support/server/records';
 

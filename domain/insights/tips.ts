@@ -1,8 +1,8 @@
 import { uniqBy } from 'es-toolkit/array';
 
 import type { Metric } from '@/domain/metrics';
-import type { Reading, Status } from '@/domain/reading';
 import type { LatestReadings } from '@/domain/readings/latest';
+import type { Reading, Status } from '@/domain/readings/reading';
 import type { Day } from '@/domain/time/day';
 
 const MAX_TIPS = 4;

@@ -1,4 +1,4 @@
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
 import { type Day, shiftDay } from '@/domain/time/day';
 import { dayAt } from '@/domain/time/wallClock';
 

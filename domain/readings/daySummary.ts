@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { isDaily, type Metric, METRICS, metricSchema } from '@/domain/metrics';
-import { type Reading, readingSchema } from '@/domain/reading';
+import { type Reading, readingSchema } from '@/domain/readings/reading';
 import {
   addTallies,
   EMPTY_TALLY,

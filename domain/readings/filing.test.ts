@@ -1,6 +1,6 @@
 import type { Metric } from '@/domain/metrics';
-import type { Reading } from '@/domain/reading';
 import { fileSample, type Sample } from '@/domain/readings/filing';
+import type { Reading } from '@/domain/readings/reading';
 import { at, june } from '@/tests/support/readings/samples';
 
 const OFFSETS_MIN = { london: 60, losAngeles: -420, tokyo: 540 };

@@ -1,5 +1,7 @@
 import { type Metric, METRIC_FACTS, type MetricValue } from '@/domain/metrics';
+import { countOn } from '@/domain/readings/counter';
 import {
+  dailyReadingId,
   isReading,
   type Reading,
   readingId,
@@ -7,8 +9,7 @@ import {
   type Source,
   type Stages,
   supersedes,
-} from '@/domain/reading';
-import { countOn } from '@/domain/readings/counter';
+} from '@/domain/readings/reading';
 import { statusOf, thresholdFor, type ThresholdSetting } from '@/domain/readings/threshold';
 import { type Day, shiftDay } from '@/domain/time/day';
 import { dayAt } from '@/domain/time/wallClock';
@@ -46,7 +47,7 @@ function dailyReadingFinder(
   context: FilingContext,
 ): (day: Day) => Reading | undefined {
   return (day) => {
-    const row = context.rowAt(readingId(context.userId, metric, 0, day));
+    const row = context.rowAt(dailyReadingId(context.userId, metric, day));
     return isReading(row) ? row : undefined;
   };
 }
@@ -60,6 +61,7 @@ function fileCounter(sample: Sample, context: FilingContext): Reading[] {
   const counter = { ...toReading(counted, day, context), rawCount: sample.value, countingSince };
   if (sample.metric !== 'steps') return [counter];
 
+  // Whole centimetres, so that floating point adds no stray digits to the kilometres.
   const centimetres = Math.round(total * context.strideM * 100);
   const distance: Sample = { ...counted, metric: 'distance', value: centimetres / 100_000 };
   return [counter, toReading(distance, day, context)];

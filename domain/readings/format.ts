@@ -1,6 +1,6 @@
 import type { Units } from '@/domain/account/user';
 import { isDaily, type Metric, METRIC_FACTS, type MetricValue } from '@/domain/metrics';
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
 import { formatDay } from '@/domain/time/day';
 import { describeMoment } from '@/domain/time/wallClock';
 

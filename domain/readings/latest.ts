@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { metricSchema } from '@/domain/metrics';
-import { type Reading, readingSchema } from '@/domain/reading';
+import { type Reading, readingSchema } from '@/domain/readings/reading';
 
 export const latestReadingsSchema = z.partialRecord(metricSchema, readingSchema);
 export type LatestReadings = z.infer<typeof latestReadingsSchema>;

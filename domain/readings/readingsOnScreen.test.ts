@@ -1,7 +1,7 @@
 import { keyBy } from 'es-toolkit/array';
 
-import { type Reading, type Row, tombstoneOf } from '@/domain/reading';
 import { amendSummary } from '@/domain/readings/daySummary';
+import { type Reading, type Row, tombstoneOf } from '@/domain/readings/reading';
 import { holdsAllReadings, readingsOnScreen } from '@/domain/readings/readingsOnScreen';
 import { emptyDay, withAdded, withDeleted } from '@/domain/readings/storedDay';
 import { aReading, NOON } from '@/tests/support/server/records';
@@ -20,7 +20,7 @@ describe('the rows on screen', () => {
   test('are the metric’s synced and queued readings, newest first', () => {
     const day = withAdded(aDay({ rows: [earlier] }), [later, steps]);
 
-    expect(readingsOnScreen([day], 'hr', undefined)).toEqual([later, earlier]);
+    expect(readingsOnScreen([day], 'hr')).toEqual([later, earlier]);
   });
 
   test('show a queued reading once although the server has it already', () => {

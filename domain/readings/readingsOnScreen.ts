@@ -1,6 +1,6 @@
 import type { Metric } from '@/domain/metrics';
-import { isReading, type Reading, supersedes } from '@/domain/reading';
 import { tallyFor } from '@/domain/readings/daySummary';
+import { isReading, type Reading, supersedes } from '@/domain/readings/reading';
 import type { StoredDay } from '@/domain/readings/storedDay';
 import { addTallies, tallyOf } from '@/domain/readings/tally';
 
@@ -26,11 +26,7 @@ export function holdsAllReadings(day: StoredDay, metric: Metric): boolean {
 }
 
 /** A metric's readings, newest first: the server's, with what the phone has done since. */
-export function readingsOnScreen(
-  days: StoredDay[],
-  metric: Metric,
-  fetched: Fetched | undefined,
-): Reading[] {
+export function readingsOnScreen(days: StoredDay[], metric: Metric, fetched?: Fetched): Reading[] {
   const shown = new Map(fetched?.readings.map((reading) => [reading.id, reading]));
 
   for (const day of days) {

@@ -1,5 +1,5 @@
-import { type Reading, tombstoneOf } from '@/domain/reading';
 import { amendSummary, emptySummary } from '@/domain/readings/daySummary';
+import { type Reading, tombstoneOf } from '@/domain/readings/reading';
 import {
   emptyDay,
   rowIn,
@@ -77,10 +77,15 @@ test('a copy that a phone in another zone filed on another day is not kept on th
   expect(withUploaded(queued(seventy), upload).rows).toEqual({});
 });
 
-test('a newer summary replaces the stored one, and an older one does not', () => {
+test('a newer summary replaces the stored one', () => {
   const refreshed = withRefreshed(synced(seventy), summaryOf([seventy, eighty], 2), []);
 
   expect(counts(refreshed)).toEqual({ 70: 1, 80: 1 });
+});
+
+test('an older summary is ignored', () => {
+  const refreshed = withRefreshed(synced(seventy), summaryOf([seventy, eighty], 2), []);
+
   expect(withRefreshed(refreshed, summaryOf([seventy], 1), [])).toBe(refreshed);
 });
 

@@ -3,19 +3,19 @@ import { omit } from 'es-toolkit/object';
 import { z } from 'zod';
 
 import {
+  amendSummary,
+  type DaySummary,
+  daySummarySchema,
+  emptySummary,
+} from '@/domain/readings/daySummary';
+import {
   isReading,
   type Reading,
   readingSchema,
   type Row,
   rowSchema,
   tombstoneOf,
-} from '@/domain/reading';
-import {
-  amendSummary,
-  type DaySummary,
-  daySummarySchema,
-  emptySummary,
-} from '@/domain/readings/daySummary';
+} from '@/domain/readings/reading';
 import type { Day } from '@/domain/time/day';
 
 /** More would outgrow what Android can read back as one stored value. */

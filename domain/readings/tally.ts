@@ -1,6 +1,7 @@
+import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
 
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
 
 const countsSchema = z.record(z.string(), z.number());
 /** How often each value was seen: `{ "72": 3 }`. */
@@ -23,7 +24,7 @@ export interface Stats {
   mean: number;
 }
 
-function count(counts: Counts, value: number | string, times: number): void {
+function addTo(counts: Counts, value: number | string, times: number): void {
   counts[value] = (counts[value] ?? 0) + times;
 }
 
@@ -33,8 +34,8 @@ export function tallyOf(
 ): Tally {
   const tally: Tally = { values: {}, values2: {}, outOfRange: 0 };
   for (const { value, value2, status } of readings) {
-    count(tally.values, value, step);
-    if (value2 !== undefined) count(tally.values2, value2, step);
+    addTo(tally.values, value, step);
+    if (value2 !== undefined) addTo(tally.values2, value2, step);
     if (status !== 'normal') tally.outOfRange += step;
   }
   return tally;
@@ -43,8 +44,8 @@ export function tallyOf(
 export function addTallies(tallies: Tally[]): Tally {
   const total: Tally = { values: {}, values2: {}, outOfRange: 0 };
   for (const { values, values2, outOfRange } of tallies) {
-    for (const [value, times] of Object.entries(values)) count(total.values, value, times);
-    for (const [value, times] of Object.entries(values2)) count(total.values2, value, times);
+    for (const [value, times] of Object.entries(values)) addTo(total.values, value, times);
+    for (const [value, times] of Object.entries(values2)) addTo(total.values2, value, times);
     total.outOfRange += outOfRange;
   }
   return total;
@@ -64,7 +65,7 @@ export function statsOf(counts: Counts): Stats | undefined {
   const highest = seen[seen.length - 1];
   if (!lowest || !highest) return undefined;
 
-  const total = seen.reduce((sum, { times }) => sum + times, 0);
-  const sum = seen.reduce((sum, { value, times }) => sum + value * times, 0);
-  return { count: total, min: lowest.value, max: highest.value, mean: sum / total };
+  const count = sumBy(seen, ({ times }) => times);
+  const sum = sumBy(seen, ({ value, times }) => value * times);
+  return { count, min: lowest.value, max: highest.value, mean: sum / count };
 }

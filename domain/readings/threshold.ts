@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { type Metric, metricSchema } from '@/domain/metrics';
-import type { Status } from '@/domain/reading';
+import type { Status } from '@/domain/readings/reading';
 
 export const thresholdSchema = z.object({
   userId: z.string(),

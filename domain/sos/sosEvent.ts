@@ -58,3 +58,7 @@ export function unresolvedSos(events: SosEvent[], now: number): SosEvent | undef
     .sort((a, b) => b.createdAt - a.createdAt);
   return last?.okAt === undefined ? last : undefined;
 }
+
+export function isSosOver({ state, okAt }: SosEvent): boolean {
+  return state === 'cancelled' || okAt !== undefined;
+}

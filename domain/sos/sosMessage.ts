@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import type { Preferences, Units } from '@/domain/account/user';
 import { METRIC_FACTS, type MetricValue } from '@/domain/metrics';
-import type { Reading } from '@/domain/reading';
 import { describeValue } from '@/domain/readings/format';
+import type { Reading } from '@/domain/readings/reading';
 import type { SosEvent } from '@/domain/sos/sosEvent';
 import { formatAge } from '@/domain/time/elapsed';
 import { describeMomentWithZone } from '@/domain/time/wallClock';

@@ -1,12 +1,6 @@
 import type { DocumentSnapshot, Query } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
-import { SERVER_FORMAT } from '@/domain/paths';
-
-export function withFormat(fields: object): object {
-  return { ...fields, format: SERVER_FORMAT };
-}
-
 export function parseIfExists<Item>(
   schema: z.ZodType<Item>,
   snapshot: DocumentSnapshot,

@@ -15,7 +15,7 @@ import { checked } from '@/functions/src/callable';
 import { leave, revoke } from '@/functions/src/carers/endLink';
 import { accept, invite } from '@/functions/src/carers/invitations';
 import { createLiveServer, smtpPassword } from '@/functions/src/liveServer';
-import { sendQueuedMail } from '@/functions/src/mail/mailQueue';
+import { SEND_LIMIT_SECONDS, sendQueuedMail } from '@/functions/src/mail/mailQueue';
 import type { Server } from '@/functions/src/server';
 
 const server = createLiveServer();
@@ -56,7 +56,7 @@ export const onSosEventWritten = onDocumentWritten(
 );
 
 export const onMailQueued = onDocumentCreated(
-  { document: 'mailQueue/{mailId}', retry: true, secrets },
+  { document: 'mailQueue/{mailId}', retry: true, secrets, timeoutSeconds: SEND_LIMIT_SECONDS },
   ({ params }) => sendQueuedMail(server, params.mailId),
 );
 

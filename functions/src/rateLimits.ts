@@ -1,14 +1,17 @@
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { MAX_INVITATIONS_PER_DAY } from '@/domain/account/careLink';
+import { MAX_CODES_PER_DAY } from '@/domain/account/credentials';
+import { withFormat } from '@/domain/serverFormat';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
-import { parseIfExists, withFormat } from '@/functions/src/documents';
+import { parseIfExists } from '@/functions/src/documents';
 import { serverPaths } from '@/functions/src/serverPaths';
 
 /** A mail to all of a wearer's carers counts once. */
 const RATE_LIMITS = {
-  codes: { max: 10, windowMs: DAY_MS },
-  invitations: { max: 20, windowMs: DAY_MS },
+  codes: { max: MAX_CODES_PER_DAY, windowMs: DAY_MS },
+  invitations: { max: MAX_INVITATIONS_PER_DAY, windowMs: DAY_MS },
   outOfRangeMail: { max: 1, windowMs: HOUR_MS },
   goneQuietMail: { max: 20, windowMs: DAY_MS },
   sosMail: { max: 20, windowMs: HOUR_MS },

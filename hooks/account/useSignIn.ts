@@ -4,8 +4,7 @@ import { type EmailedCode, parseSignInLink } from '@/domain/account/credentials'
 import { type Action, useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
-import { waitUntil } from '@/services/async/timers';
-import { REQUEST_LIMIT_MS } from '@/services/backend/request';
+import { signUp, type SignUpDetails } from '@/services/account/signUp';
 import { usePasswordEnded } from '@/stores/passwordEnded';
 
 interface Credentials {
@@ -18,18 +17,10 @@ export function useSignIn(): Action<Credentials> {
   return useAction(({ email, password }) => auth.signIn(email, password));
 }
 
-export function useSignUp(): Action<Credentials & { displayName: string }> {
-  const { backend, clock } = useServices();
+export function useSignUp(): Action<SignUpDetails> {
+  const services = useServices();
   const session = useSession();
-  return useAction(async ({ email, password, displayName }) => {
-    await backend.auth.signUp(email, password);
-    await waitUntil(clock, REQUEST_LIMIT_MS, session.state, ({ status }) => status === 'signedIn');
-    const settings = (await session.account())?.settings;
-    if (!settings) return;
-    // Saved any sooner, the profile could cross with the server's first answer that there is none.
-    await waitUntil(clock, REQUEST_LIMIT_MS, settings.state, ({ isLoaded }) => isLoaded);
-    await settings.saveProfile({ displayName });
-  });
+  return useAction((details) => signUp(services, session, details));
 }
 
 export function useRequestCode(): Action<{ email: string }> {
@@ -58,8 +49,8 @@ export function useLinkedCode(): [EmailedCode | undefined, () => void] {
   useEffect(
     () =>
       session.state.subscribe(
-        (now, before) =>
-          before.status === 'signedOut' && now.status === 'signedIn' && setLinked(undefined),
+        (next, before) =>
+          before.status === 'signedOut' && next.status === 'signedIn' && setLinked(undefined),
       ),
     [session],
   );

@@ -1,14 +1,14 @@
 import { keyBy, uniqBy } from 'es-toolkit/array';
 
 import type { Metric } from '@/domain/metrics';
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
 import { holdsAllReadings } from '@/domain/readings/readingsOnScreen';
 import { emptyDay } from '@/domain/readings/storedDay';
 import type { Day } from '@/domain/time/day';
 import type { Queries } from '@/services/backend/queries';
 
-const WHOLE_DAY = 10_000;
-const TOP_UP = 10;
+const WHOLE_DAY_COUNT = 10_000;
+const TOP_UP_COUNT = 10;
 
 interface Subject {
   wearerId: string;
@@ -27,12 +27,15 @@ export async function fetchDay(
 ): Promise<Reading[]> {
   const days = { first: day, last: day };
   const newest = (count: number): Promise<Reading[]> =>
-    queries.readings(wearerId, { metric, days, count, after: undefined });
-  if (held.length <= TOP_UP) return newest(WHOLE_DAY);
+    queries.readings(wearerId, { metric, days, count });
+  if (held.length <= TOP_UP_COUNT) return newest(WHOLE_DAY_COUNT);
 
-  const [summary, fresh] = await Promise.all([queries.summary(wearerId, day), newest(TOP_UP)]);
+  const [summary, fresh] = await Promise.all([
+    queries.summary(wearerId, day),
+    newest(TOP_UP_COUNT),
+  ]);
   const toppedUp = uniqBy([...fresh, ...held], ({ id }) => id);
   const rows = keyBy(toppedUp, ({ id }) => id);
   const isComplete = holdsAllReadings({ ...emptyDay(day), summary, rows }, metric);
-  return isComplete ? toppedUp : newest(WHOLE_DAY);
+  return isComplete ? toppedUp : newest(WHOLE_DAY_COUNT);
 }

@@ -4,13 +4,14 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Metric } from '@/domain/metrics';
 import { paths } from '@/domain/paths';
-import type { Reading } from '@/domain/reading';
+import { toShownUnit } from '@/domain/readings/format';
 import { hasGoneQuiet, type LatestReadings } from '@/domain/readings/latest';
+import type { Reading } from '@/domain/readings/reading';
 import { thresholdFor, thresholdSchema } from '@/domain/readings/threshold';
 import type { Day } from '@/domain/time/day';
 import { dayAt } from '@/domain/time/wallClock';
 import { useFollowedLink, useFollowing } from '@/hooks/account/useCare';
-import { useSettings } from '@/hooks/account/useSettings';
+import { useSettings, useUnits } from '@/hooks/account/useSettings';
 import { useAge, useClock } from '@/hooks/useClock';
 import { useFeed } from '@/hooks/useFeed';
 import { useServices } from '@/hooks/useServices';
@@ -74,10 +75,11 @@ export function useHasGoneQuiet(wearerId: string): boolean {
   return useClock((now) => hasGoneQuiet({ quietAfter }, now));
 }
 
-/** The bounds in force for a metric, to draw on its chart. */
+/** The bounds in force for a metric, in the units of its chart. */
 export function useLimits(wearerId: string, metric: Metric): number[] {
   const { feeds } = useServices().backend;
   const isOwn = useIsOwn(wearerId);
+  const units = useUnits();
   const own = useSettings(({ thresholds }) => thresholds);
   const feed = useMemo(
     () => feeds.collection(thresholdSchema, paths.thresholds(wearerId)),
@@ -88,5 +90,6 @@ export function useLimits(wearerId: string, metric: Metric): number[] {
   const saved = isOwn ? own : followed;
   if (!saved) return [];
   const { enabled, low, high } = thresholdFor(wearerId, metric, saved);
-  return enabled ? [low, high].filter((bound) => bound !== undefined) : [];
+  const bounds = enabled ? [low, high].filter((bound) => bound !== undefined) : [];
+  return bounds.map((bound) => toShownUnit(metric, bound, units));
 }

@@ -13,7 +13,7 @@ test('the app stays awake once the service has started', async () => {
 
   await service.stayAwake();
 
-  expect(service.staysAwake()).toBe(true);
+  expect(service.isKeptAwake()).toBe(true);
 });
 
 test('no service starts without Bluetooth permission', async () => {
@@ -31,7 +31,7 @@ test('a service that is still starting can be stopped', async () => {
   await Promise.all([service.stayAwake(), service.allowSleep()]);
 
   expect(nativeModule.stopForegroundService).toHaveBeenCalledTimes(1);
-  expect(service.staysAwake()).toBe(false);
+  expect(service.isKeptAwake()).toBe(false);
 });
 
 test("the service's notification is not listed among the app's", async () => {

@@ -44,6 +44,6 @@ export function createForegroundService(): Omit<Background, 'defineTask'> {
   return {
     stayAwake: () => inTurn(start),
     allowSleep: () => inTurn(stop),
-    staysAwake: () => isRunning,
+    isKeptAwake: () => isRunning,
   };
 }

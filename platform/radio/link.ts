@@ -86,7 +86,8 @@ export async function waitForLink(connection: Connection, signal: AbortSignal): 
   signal.addEventListener('abort', callOff);
   try {
     const link = await Promise.race([createLink(connection), endedEarly]);
-    return signal.aborted ? await endedEarly : link;
+    if (signal.aborted) throw new Error('The attempt was called off.');
+    return link;
   } catch (error) {
     await connection.close();
     throw new Failure('deviceUnreachable', error);

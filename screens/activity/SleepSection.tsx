@@ -10,7 +10,7 @@ import { AppText } from '@/components/text/AppText';
 import { Stats } from '@/components/text/Stats';
 import { Value } from '@/components/text/Value';
 import { METRIC_EXPLAINERS } from '@/data/explainers';
-import type { Reading, Stages } from '@/domain/reading';
+import type { Reading, Stages } from '@/domain/readings/reading';
 import { formatMinutes } from '@/domain/time/elapsed';
 import { clockTimeAt } from '@/domain/time/wallClock';
 import { useTodaysReading } from '@/hooks/readings/useWearer';

@@ -1,11 +1,11 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/feedback/Chip';
+import { Chip, type ChipProps } from '@/components/feedback/Chip';
 import { isBatteryLow } from '@/domain/bracelet/device';
 import { useConnectionStatus } from '@/hooks/useBracelet';
 import type { ConnectionStatus } from '@/services/bracelet/connection';
 
-const CONNECTION_CHIPS: Record<ConnectionStatus, ComponentProps<typeof Chip>> = {
+const CONNECTION_CHIPS: Record<ConnectionStatus, ChipProps> = {
   connected: { label: 'Connected', icon: 'bluetooth', tone: 'normal' },
   connecting: { label: 'Connecting', icon: 'sync', tone: 'accent' },
   offline: { label: 'Offline', icon: 'unlink', tone: 'low' },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/feedback/Chip';
 import { Row } from '@/components/layout/Row';
-import { countOf } from '@/domain/countOf';
+import { countOf } from '@/domain/numberText';
 import { useFollowing } from '@/hooks/account/useCare';
 import { useHasGoneQuiet } from '@/hooks/readings/useWearer';
 import { useUnread } from '@/hooks/useAlerts';

@@ -6,7 +6,8 @@ import { LoadingCard } from '@/components/feedback/LoadingCard';
 import { Card } from '@/components/layout/Card';
 import { PushedHeader } from '@/components/layout/Header';
 import { Page } from '@/components/layout/Page';
-import type { SosEvent } from '@/domain/sos/sosEvent';
+import { Disclaimer } from '@/components/text/Disclaimer';
+import { isSosOver, type SosEvent } from '@/domain/sos/sosEvent';
 import { describeMoment } from '@/domain/time/wallClock';
 import { useCareCall } from '@/hooks/account/useCare';
 import { useWearerName } from '@/hooks/readings/useWearer';
@@ -49,12 +50,13 @@ export function FollowedSosScreen({ navigation, route }: ScreenProps<'FollowedSo
         label="See all readings"
         onPress={() => navigation.navigate('FollowedDashboard', { wearerId })}
       />
+      <Disclaimer />
     </Page>
   );
 }
 
 function EventCard({ event }: { event: SosEvent }): ReactElement {
-  const { id: sosEventId, userId: wearerId, cause, createdAt, utcOffsetMin, state, okAt } = event;
+  const { id: sosEventId, userId: wearerId, cause, createdAt, utcOffsetMin, state } = event;
   const { userId } = useLogin();
   const name = useWearerName(wearerId);
   const age = useAge(createdAt);
@@ -62,7 +64,7 @@ function EventCard({ event }: { event: SosEvent }): ReactElement {
   const answer = useCareCall('answerSos');
   const text = `${CAUSES[cause]} ${age}, at ${describeMoment(createdAt, utcOffsetMin)} their time.`;
 
-  if (state === 'cancelled' || okAt !== undefined) {
+  if (isSosOver(event)) {
     const title = state === 'cancelled' ? `${name} cancelled the SOS` : `${name} is OK`;
     return (
       <Card wash="normal">

@@ -4,7 +4,7 @@ import { AppText } from '@/components/text/AppText';
 import type { Metric } from '@/domain/metrics';
 import { BP_CAVEAT } from '@/domain/readings/format';
 
-/** Goes wherever a metric is shown, and speaks up for blood pressure. */
+/** Blood pressure's caveat, and nothing for any other metric. */
 export function Caveat({ metric }: { metric: Metric }): ReactElement | null {
   if (metric !== 'bp') return null;
   return (

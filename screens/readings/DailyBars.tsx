@@ -56,7 +56,7 @@ export function DailyBars({
   return (
     <BarChart
       bars={bars}
-      limits={limits.map((limit) => toShownUnit(metric, limit, units))}
+      limits={limits}
       summary={summary ?? `${METRIC_FACTS[metric].label} chart. ${everyBar}`}
     />
   );

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
 import type { Metric } from '@/domain/metrics';
-import type { Reading } from '@/domain/reading';
 import { describeValue, describeWhen } from '@/domain/readings/format';
+import type { Reading } from '@/domain/readings/reading';
 import { useUnits } from '@/hooks/account/useSettings';
 import { useDeleteReading } from '@/hooks/readings/useReadings';
 import { showToast } from '@/stores/toast';

@@ -53,12 +53,5 @@ export function MetricChart({ wearerId, metric, points, ...axis }: MetricChartPr
     return point ? `${axis.formatX(x)} · ${formatWithUnit(point.value, units)}` : '';
   }
 
-  return (
-    <LineChart
-      {...axis}
-      series={series}
-      limits={limits.map((limit) => toShownUnit(metric, limit, units))}
-      describePoint={describePoint}
-    />
-  );
+  return <LineChart {...axis} series={series} limits={limits} describePoint={describePoint} />;
 }

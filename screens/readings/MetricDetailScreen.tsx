@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
 import { PeriodStepper } from '@/components/controls/PeriodStepper';
-import { RangeSwitch } from '@/components/controls/RangeSwitch';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Loading } from '@/components/feedback/Loading';
 import { Card } from '@/components/layout/Card';
 import { PushedHeader } from '@/components/layout/Header';
 import { ListPage } from '@/components/layout/ListPage';
 import { Disclaimer } from '@/components/text/Disclaimer';
 import { isDaily, METRIC_FACTS } from '@/domain/metrics';
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
 import { usePeriod } from '@/hooks/readings/usePeriod';
 import { useReadings } from '@/hooks/readings/useReadings';
 import { useSummaries } from '@/hooks/readings/useSummaries';
@@ -18,9 +18,10 @@ import { DeleteReadingDialog } from '@/screens/readings/DeleteReadingDialog';
 import { MetricCard } from '@/screens/readings/MetricCard';
 import { ReadingRow } from '@/screens/readings/ReadingRow';
 import { Trend } from '@/screens/readings/Trend';
-import { Loaded, OfflineNotice } from '@/screens/status/Loaded';
+import { Loaded } from '@/screens/status/Loaded';
+import { OfflineNotice } from '@/screens/status/OfflineNotice';
 
-const SPANS = [
+const SPAN_OPTIONS = [
   { value: 'day', label: 'Day' },
   { value: 'week', label: 'Week' },
   { value: 'month', label: 'Month' },
@@ -52,7 +53,12 @@ export function MetricDetailScreen({
           />
         }
         pinned={
-          <RangeSwitch label="Range" options={SPANS} value={period.span} onChange={setSpan} />
+          <SegmentedControl
+            label="Range"
+            options={SPAN_OPTIONS}
+            value={period.span}
+            onChange={setSpan}
+          />
         }
         ListHeaderComponent={
           <>

@@ -5,8 +5,8 @@ import { StatusBadge } from '@/components/feedback/StatusBadge';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { Row } from '@/components/layout/Row';
-import type { Reading } from '@/domain/reading';
 import { describeWhen, formatWithUnit } from '@/domain/readings/format';
+import type { Reading } from '@/domain/readings/reading';
 import { useUnits } from '@/hooks/account/useSettings';
 
 interface ReadingRowProps {

@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
-import { RangeSwitch } from '@/components/controls/RangeSwitch';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Card } from '@/components/layout/Card';
 import { type Metric, METRIC_FACTS } from '@/domain/metrics';
 import { daysEndingOn } from '@/domain/time/period';
 import { useSummaries } from '@/hooks/readings/useSummaries';
 import { useToday } from '@/hooks/readings/useWearer';
 import { DailyBars } from '@/screens/readings/DailyBars';
-import { Loaded, OfflineNotice } from '@/screens/status/Loaded';
+import { Loaded } from '@/screens/status/Loaded';
+import { OfflineNotice } from '@/screens/status/OfflineNotice';
 
 interface SevenDaysCardProps {
   wearerId: string;
@@ -27,7 +28,7 @@ export function SevenDaysCard({ wearerId, metrics, label }: SevenDaysCardProps):
       <OfflineNotice of={[summaries]} />
       <Card order={1} label={label} icon="bar-chart">
         {options.length > 1 && (
-          <RangeSwitch label="Chart" options={options} value={metric} onChange={setMetric} />
+          <SegmentedControl label="Chart" options={options} value={metric} onChange={setMetric} />
         )}
         <Loaded from={summaries}>
           {(days) => (

@@ -6,9 +6,9 @@ import { Stack } from '@/components/layout/Stack';
 import { AppText } from '@/components/text/AppText';
 import { Stats } from '@/components/text/Stats';
 import { Value } from '@/components/text/Value';
-import { countOf } from '@/domain/countOf';
 import { figuresOf } from '@/domain/insights/figures';
 import { isDaily, type Metric, METRIC_FACTS } from '@/domain/metrics';
+import { countOf, formatNumber } from '@/domain/numberText';
 import type { DaySummary } from '@/domain/readings/daySummary';
 import { describeValue, formatValue, unitOf } from '@/domain/readings/format';
 import type { Period } from '@/domain/time/period';
@@ -63,7 +63,7 @@ export function Trend(props: TrendProps): ReactElement {
               { label: 'Maximum', value: max },
               {
                 label: isDaily(metric) ? 'Days' : 'Readings',
-                value: count.toLocaleString('en-GB'),
+                value: formatNumber(count),
               },
             ]}
           />

@@ -4,8 +4,8 @@ import { Loading } from '@/components/feedback/Loading';
 import { dayAxis } from '@/domain/insights/dayAxis';
 import { figuresByDay } from '@/domain/insights/figures';
 import { isDaily, type Metric } from '@/domain/metrics';
-import type { Reading } from '@/domain/reading';
 import type { DaySummary } from '@/domain/readings/daySummary';
+import type { Reading } from '@/domain/readings/reading';
 import { formatDay, shiftDay } from '@/domain/time/day';
 import { daysIn, type Period } from '@/domain/time/period';
 import { clockTimeAt } from '@/domain/time/wallClock';
@@ -24,11 +24,11 @@ interface ChartProps {
 
 export function TrendChart(props: ChartProps): ReactElement {
   if (props.period.span === 'day') return <DayChart {...props} />;
-  return isDaily(props.metric) ? <DailyBars {...props} /> : <DaysChart {...props} />;
+  return isDaily(props.metric) ? <DailyBars {...props} /> : <DailyMeansChart {...props} />;
 }
 
 /** A week or month: each day's mean and range. */
-function DaysChart({ period, summaries, ...chart }: ChartProps): ReactElement {
+function DailyMeansChart({ period, summaries, ...chart }: ChartProps): ReactElement {
   const days = daysIn(period);
   const points = figuresByDay(summaries, chart.metric).map(({ day, mean, min, max }) => ({
     x: days.indexOf(day),

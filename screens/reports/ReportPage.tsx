@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { PeriodStepper } from '@/components/controls/PeriodStepper';
-import { RangeSwitch } from '@/components/controls/RangeSwitch';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { ErrorText } from '@/components/feedback/ErrorText';
 import { Loading } from '@/components/feedback/Loading';
 import { METRIC_ICONS } from '@/components/icons/metricIcons';
@@ -12,6 +12,7 @@ import { Disclaimer } from '@/components/text/Disclaimer';
 import { Stats } from '@/components/text/Stats';
 import { REPORT_NAMES, reportOf } from '@/domain/insights/report';
 import { METRIC_FACTS } from '@/domain/metrics';
+import { formatNumber } from '@/domain/numberText';
 import { SPANS } from '@/domain/time/period';
 import { usePeriod } from '@/hooks/readings/usePeriod';
 import { useShareReport } from '@/hooks/readings/useShareReport';
@@ -19,7 +20,8 @@ import { useSummaries } from '@/hooks/readings/useSummaries';
 import { useWearerName } from '@/hooks/readings/useWearer';
 import { EmptyPeriod } from '@/screens/readings/EmptyPeriod';
 import { Trend } from '@/screens/readings/Trend';
-import { Loaded, OfflineNotice } from '@/screens/status/Loaded';
+import { Loaded } from '@/screens/status/Loaded';
+import { OfflineNotice } from '@/screens/status/OfflineNotice';
 
 const KINDS = SPANS.map((span) => ({ value: span, label: REPORT_NAMES[span] }));
 
@@ -43,8 +45,8 @@ export function ReportPage({
     <>
       <Stats
         items={[
-          { label: 'Readings', value: readingCount.toLocaleString('en-GB') },
-          { label: 'Out of range', value: outOfRange.toLocaleString('en-GB') },
+          { label: 'Readings', value: formatNumber(readingCount) },
+          { label: 'Out of range', value: formatNumber(outOfRange) },
         ]}
       />
       {server === 'awaited' ? (
@@ -66,7 +68,9 @@ export function ReportPage({
   return (
     <ListPage
       header={header}
-      pinned={<RangeSwitch label="Report" options={KINDS} value={period.span} onChange={setSpan} />}
+      pinned={
+        <SegmentedControl label="Report" options={KINDS} value={period.span} onChange={setSpan} />
+      }
       ListHeaderComponent={
         <>
           <OfflineNotice of={[loaded]} />

@@ -6,7 +6,7 @@ import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/text/AppText';
-import { countOf } from '@/domain/countOf';
+import { countOf } from '@/domain/numberText';
 import { useSettings, useSettingsChanges } from '@/hooks/account/useSettings';
 import { useBadLineCount } from '@/hooks/useBracelet';
 import { useStackNavigation } from '@/navigation/routes';

@@ -24,6 +24,7 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactEl
     resolver: zodResolver(formSchema),
     defaultValues: { password: '' },
   });
+  const isSavingOrSaved = formState.isSubmitSuccessful && !setPassword.failure;
 
   function onSaved(): void {
     showToast('Password saved');
@@ -48,7 +49,7 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactEl
           <Button variant="secondary" label="Email me a code" onPress={confirmByCode} />
         )}
       </Card>
-      <DiscardChangesDialog hasChanges={formState.isDirty && !formState.isSubmitSuccessful} />
+      <DiscardChangesDialog hasChanges={formState.isDirty && !isSavingOrSaved} />
     </Page>
   );
 }

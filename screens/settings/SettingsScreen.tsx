@@ -5,7 +5,7 @@ import { Card } from '@/components/layout/Card';
 import { PushedHeader } from '@/components/layout/Header';
 import { ListRow } from '@/components/layout/ListRow';
 import { Page } from '@/components/layout/Page';
-import { countOf } from '@/domain/countOf';
+import { countOf } from '@/domain/numberText';
 import { useSettings, useSettingsChanges } from '@/hooks/account/useSettings';
 import { useLogin } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
-import { countOf } from '@/domain/countOf';
+import { countOf } from '@/domain/numberText';
 import { useSignOut, useUploadUnsent } from '@/hooks/account/useSignOut';
 
 function warningFor(unsentCount: number): string {

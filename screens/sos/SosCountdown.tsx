@@ -8,7 +8,7 @@ import { FooterBar } from '@/components/layout/FooterBar';
 import { Page } from '@/components/layout/Page';
 import { AppText } from '@/components/text/AppText';
 import { ShadedText } from '@/components/text/ShadedText';
-import { countOf } from '@/domain/countOf';
+import { countOf } from '@/domain/numberText';
 import { COUNTDOWN_SECONDS, type SosEvent } from '@/domain/sos/sosEvent';
 import { SECOND_MS } from '@/domain/time/durations';
 import { useClock } from '@/hooks/useClock';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { FooterBar } from '@/components/layout/FooterBar';
+import { COUNTDOWN_SECONDS } from '@/domain/sos/sosEvent';
 import { useSos } from '@/hooks/useSos';
 import { showToast } from '@/stores/toast';
 import { space } from '@/theme/layout';
@@ -21,7 +22,7 @@ export function SosFooter({ children }: { children?: ReactNode }): ReactElement 
         <Button
           variant="danger"
           label="SOS"
-          accessibilityHint="Starts a 10 second countdown to call for help"
+          accessibilityHint={`Starts a ${COUNTDOWN_SECONDS} second countdown to call for help`}
           accessibilityActions={SCREEN_READER_ACTIONS}
           onAccessibilityAction={startManually}
           onAccessibilityTap={startManually}

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Page } from '@/components/layout/Page';
 import { AppText } from '@/components/text/AppText';
 import { formatPhone } from '@/domain/sos/sosContact';
-import type { SosEvent } from '@/domain/sos/sosEvent';
+import { isSosOver, type SosEvent } from '@/domain/sos/sosEvent';
 import { describeMoment } from '@/domain/time/wallClock';
 import { useSettings } from '@/hooks/account/useSettings';
 import { useReachContact, useSos, useSosReceipt } from '@/hooks/useSos';
@@ -23,7 +23,7 @@ export function SosOutcome({ event }: { event: SosEvent }): ReactElement {
   const { items, isCutOff } = useSosReceipt(event.userId, event.id);
   const { call, text } = useReachContact(event);
   const receipt = items?.[0];
-  const isOver = event.okAt !== undefined || event.state === 'cancelled';
+  const isOver = isSosOver(event);
 
   return (
     <Page

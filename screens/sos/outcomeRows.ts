@@ -1,5 +1,5 @@
 import type { ListRowProps } from '@/components/layout/ListRow';
-import { countOf } from '@/domain/countOf';
+import { countOf } from '@/domain/numberText';
 import type { SosEvent, SosReceipt } from '@/domain/sos/sosEvent';
 
 // Each row says only what is known. Nothing tells the app that a text or an alert was seen.

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { RangeSwitch } from '@/components/controls/RangeSwitch';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Page } from '@/components/layout/Page';
 import { Disclaimer } from '@/components/text/Disclaimer';
 import { useLogin } from '@/hooks/useSession';
@@ -21,7 +21,12 @@ export function ActivityScreen(): ReactElement {
     <Page
       header={<AccountHeader title="Activity" />}
       pinned={
-        <RangeSwitch label="Section" options={SECTIONS} value={section} onChange={setSection} />
+        <SegmentedControl
+          label="Section"
+          options={SECTIONS}
+          value={section}
+          onChange={setSection}
+        />
       }
     >
       {section === 'sleep' ? (

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { RangeSwitch } from '@/components/controls/RangeSwitch';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Card } from '@/components/layout/Card';
 import { Page } from '@/components/layout/Page';
@@ -42,7 +42,12 @@ export function WeCareScreen(): ReactElement {
     <Page
       header={header}
       pinned={
-        <RangeSwitch label="Section" options={SECTIONS} value={section} onChange={setSection} />
+        <SegmentedControl
+          label="Section"
+          options={SECTIONS}
+          value={section}
+          onChange={setSection}
+        />
       }
     >
       {section === 'carers' ? <MyCarers /> : <PeopleIFollow />}

@@ -8,7 +8,7 @@ export const CAUGHT_UP = 'caughtUp';
 /**
  * Whether this phone has had the account's data from the server since signing in. The bracelet
  * waits for that, or its history would repeat old alarms and start the counters over.
- * It is stored by itself, so that losing one value later does not hold up all the rest.
+ * It has its own key, so one unreadable value later does not make the bracelet wait again.
  */
 export async function openCaughtUp(
   { local, onClose }: AccountScope,

@@ -35,6 +35,11 @@ export interface Session {
   stop(): Promise<void>;
 }
 
+interface PhoneRecord {
+  id: string;
+  lastLogin: Stored<Login | null>;
+}
+
 export function createSession(services: Services): Session {
   const { backend, notifier, randomUuid, reportError } = services;
   const state = createStore<SessionState>(() => ({ status: 'starting' }));
@@ -42,20 +47,21 @@ export function createSession(services: Services): Session {
   const inTurn = createSerial();
   const accountStops: Unsubscribe[] = [];
   let accountStore: LocalStore | undefined;
-  let phone: { id: string; lastLogin: Stored<Login | null> } | undefined;
+  let phone: PhoneRecord | undefined;
   let stopWatchingAuth: Unsubscribe | undefined;
 
   function signedIn(): { login: Login; account: Account } | undefined {
-    const now = state.getState();
-    return now.status === 'signedIn' ? now : undefined;
+    const current = state.getState();
+    return current.status === 'signedIn' ? current : undefined;
   }
 
-  async function openPhone(): Promise<NonNullable<typeof phone>> {
+  async function openPhone(): Promise<PhoneRecord> {
     if (phone) return phone;
     const id = await phoneStore.open('id', z.string(), '');
     if (id.getState() === '') await id.set(randomUuid());
     const lastLogin = await phoneStore.open('login', loginSchema.nullable(), null);
-    return (phone = { id: id.getState(), lastLogin });
+    phone = { id: id.getState(), lastLogin };
+    return phone;
   }
 
   async function stopAccount(): Promise<void> {
@@ -92,8 +98,9 @@ export function createSession(services: Services): Session {
     await notifier.show(SIGNED_OUT).catch(reportError);
   }
 
-  async function follow(login: Login | undefined): Promise<void> {
-    if (signedIn() && signedIn()?.login.userId !== login?.userId) await leaveUnasked();
+  async function switchTo(login: Login | undefined): Promise<void> {
+    const openUserId = signedIn()?.login.userId;
+    if (openUserId && openUserId !== login?.userId) await leaveUnasked();
     if (!login) return state.setState({ status: 'signedOut' }, true);
 
     void (await openPhone()).lastLogin.set(login);
@@ -106,7 +113,7 @@ export function createSession(services: Services): Session {
     }
   }
 
-  function change(step: () => Promise<void>): Promise<void> {
+  function changeOrFail(step: () => Promise<void>): Promise<void> {
     return inTurn(() =>
       step().catch(async (error: unknown) => {
         reportError(error);
@@ -116,22 +123,22 @@ export function createSession(services: Services): Session {
     );
   }
 
-  // Each step follows the newest login, since one that waited its turn may have ended meanwhile.
+  // Each step takes the newest login, since one that waited its turn may have ended meanwhile.
   function watchAuth(): Unsubscribe {
     let newest: Login | undefined;
     return backend.auth.onChange((login) => {
       newest = login;
-      void change(() => follow(newest));
+      void changeOrFail(() => switchTo(newest));
     });
   }
 
   return {
     state,
     restore: () =>
-      change(async () => {
+      changeOrFail(async () => {
         stopWatchingAuth?.();
         const lastLogin = (await openPhone()).lastLogin.getState();
-        if (lastLogin) await follow(lastLogin);
+        if (lastLogin) await switchTo(lastLogin);
         stopWatchingAuth = watchAuth();
       }),
     account: () => inTurn(async () => signedIn()?.account),
@@ -141,7 +148,7 @@ export function createSession(services: Services): Session {
         await backend.auth.signOut();
         await leave();
         if (!account) return;
-        // First, so that a phone that dies halfway does not take what is left for the whole.
+        // Removed first: if the phone dies halfway, the next sign-in must wait for the server again.
         await accountStore?.remove(CAUGHT_UP);
         await accountStore?.keepOnly((await account.unsent()).values);
       }),

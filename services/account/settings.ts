@@ -7,8 +7,7 @@ import {
   type User,
   userSchema,
 } from '@/domain/account/user';
-import { type Device, deviceSchema } from '@/domain/bracelet/device';
-import { derivedId } from '@/domain/derivedId';
+import { type Device, deviceIdOf, deviceSchema } from '@/domain/bracelet/device';
 import { METRICS } from '@/domain/metrics';
 import { paths } from '@/domain/paths';
 import { thresholdFor, thresholdSchema, type ThresholdSetting } from '@/domain/readings/threshold';
@@ -49,7 +48,7 @@ export interface Settings extends Queue {
 
 export async function openSettings(scope: AccountScope): Promise<Settings> {
   const { userId, email, phoneId, clock, backend, randomUuid } = scope;
-  const deviceId = derivedId('device', userId, phoneId);
+  const deviceId = deviceIdOf(userId, phoneId);
 
   function open<Item extends object>(
     name: 'thresholds' | 'schedules' | 'sosContacts' | 'devices',

@@ -49,7 +49,7 @@ export async function startAlertNotifications(
   const { notifier, push, clock, userId, reportError } = scope;
   const notifiedIds = await scope.local.open('notified', z.array(z.string()), []);
   const pressed = createStore<Alert | undefined>(() => undefined);
-  let isPressed: ((alert: Alert) => boolean) | undefined;
+  let matchesPendingPress: ((alert: Alert) => boolean) | undefined;
 
   function notify(alert: Alert): void {
     const isOldNews = clock.now() - alert.createdAt > DAY_MS;
@@ -62,9 +62,9 @@ export async function startAlertNotifications(
 
   // A press that launches the app comes before the alerts have loaded.
   function findPressed(): void {
-    const alert = isPressed && inbox.state.getState().unread.find(isPressed);
+    const alert = matchesPendingPress && inbox.state.getState().unread.find(matchesPendingPress);
     if (!alert) return;
-    isPressed = undefined;
+    matchesPendingPress = undefined;
     pressed.setState(alert, true);
   }
 
@@ -86,9 +86,9 @@ export async function startAlertNotifications(
     ownAlerts.onRaised(notify),
     push.onMessage(notify),
     push.register(userId),
-    inbox.state.subscribe((now, before) => {
+    inbox.state.subscribe((next, before) => {
       findPressed();
-      dismissOnceRead(now.unread, before.unread);
+      dismissOnceRead(next.unread, before.unread);
     }),
     onChangeOf(
       inbox.state,
@@ -100,9 +100,9 @@ export async function startAlertNotifications(
   return {
     pressed,
     press(notificationId) {
-      // If its alert has been read meanwhile, the press must not open, and so silence, the next.
+      // Only alerts notified before the press count, or it could open a later one and mark it read.
       const notifiedSoFar = notifiedIds.getState();
-      isPressed = (alert) =>
+      matchesPendingPress = (alert) =>
         notificationIdOf(alert) === notificationId && notifiedSoFar.includes(alert.id);
       findPressed();
     },

@@ -62,7 +62,7 @@ export async function openInbox(
     backend.feeds.unreadAlerts(userId)(receive),
     ownAlerts.state.subscribe(refresh),
     marks.ids.subscribe(refresh),
-    following.subscribe((now, before) => now.links !== before.links && refresh()),
+    following.subscribe((next, before) => next.links !== before.links && refresh()),
   );
 
   return {
@@ -70,7 +70,8 @@ export async function openInbox(
     markRead,
     flush: marks.flush,
     markAllRead() {
-      allReadUpTo = unreadOnServer[MAX_UNREAD_COUNTED - 1]?.createdAt ?? -Infinity;
+      const oldestOfFullFeed = unreadOnServer[MAX_UNREAD_COUNTED - 1];
+      allReadUpTo = oldestOfFullFeed?.createdAt ?? -Infinity;
       markRead(state.getState().unread);
     },
   };

@@ -3,7 +3,7 @@ import { alertFor } from '@/domain/alerts/outOfRange';
 import { isSuppressed } from '@/domain/alerts/suppression';
 import { derivedId } from '@/domain/derivedId';
 import { paths } from '@/domain/paths';
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
 import type { SosEvent } from '@/domain/sos/sosEvent';
 import { HOUR_MS } from '@/domain/time/durations';
 import { describeMoment } from '@/domain/time/wallClock';

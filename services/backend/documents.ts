@@ -2,7 +2,7 @@ import { deleteDoc, doc, setDoc, updateDoc } from 'firebase/firestore';
 import { getDoc, doc as restDoc } from 'firebase/firestore/lite';
 
 import { isFailure } from '@/domain/failure';
-import { SERVER_FORMAT } from '@/domain/paths';
+import { withFormat } from '@/domain/serverFormat';
 import { withDeadline } from '@/services/async/timers';
 import type { FirebaseClients } from '@/services/backend/firebaseClients';
 import {
@@ -35,13 +35,15 @@ export function createDocumentsApi(
   // The SDK holds a write until the server answers. A retry waits on that same write,
   // or a long outage would pile up copies of it in front of the next SOS.
   function startOnce(path: string, content: string, start: () => Promise<void>): Promise<void> {
-    // The SDK sends a write only while whoever made it is signed in, even if that was nobody.
+    // Keyed by user, because the SDK keeps a write queue for each user, and one for nobody.
     const key = `${auth.currentUser?.uid}:${path}`;
     const held = pending.get(key);
     if (held?.content === content) return held.written;
     const written = start()
       .catch(throwAsFailure)
-      .finally(() => pending.get(key)?.written === written && pending.delete(key));
+      .finally(() => {
+        if (pending.get(key)?.written === written) pending.delete(key);
+      });
     pending.set(key, { content, written });
     return written;
   }
@@ -61,8 +63,7 @@ export function createDocumentsApi(
   }
 
   return {
-    set: (path, fields) =>
-      write(path, fields, () => setDoc(doc(live, path), { ...fields, format: SERVER_FORMAT })),
+    set: (path, fields) => write(path, fields, () => setDoc(doc(live, path), withFormat(fields))),
     update: (path, fields) => write(path, fields, () => updateDoc(doc(live, path), fields)),
     remove: (path) => write(path, null, () => deleteDoc(doc(live, path))),
     exists: async (path) => (await request(() => getDoc(restDoc(rest, path)))).exists(),

@@ -18,8 +18,8 @@ import type { z } from 'zod';
 import { type Alert, alertSchema, MAX_UNREAD_COUNTED } from '@/domain/alerts/alert';
 import type { Metric } from '@/domain/metrics';
 import { paths } from '@/domain/paths';
-import { type Reading, readingSchema, type Row, rowSchema } from '@/domain/reading';
 import { type DaySummary, daySummarySchema, emptySummary } from '@/domain/readings/daySummary';
+import { type Reading, readingSchema, type Row, rowSchema } from '@/domain/readings/reading';
 import type { Day } from '@/domain/time/day';
 import type { DayRange } from '@/domain/time/period';
 import { createParseDocuments } from '@/services/backend/parseDocuments';
@@ -33,7 +33,7 @@ export interface ReadingsPage {
   days: DayRange;
   count: number;
   /** The last reading of the page before. */
-  after: Reading | undefined;
+  after?: Reading;
 }
 
 /** One-off reads. They come from the server or fail; none is answered from a cache. */

@@ -6,9 +6,16 @@ import {
   writeBatch,
 } from 'firebase/firestore/lite';
 
-import { paths, SERVER_FORMAT } from '@/domain/paths';
-import { isReading, type Reading, type Row, rowSchema, tombstoneOf } from '@/domain/reading';
+import { paths } from '@/domain/paths';
 import { type Latest, latestSchema } from '@/domain/readings/latest';
+import {
+  isReading,
+  type Reading,
+  type Row,
+  rowSchema,
+  tombstoneOf,
+} from '@/domain/readings/reading';
+import { withFormat } from '@/domain/serverFormat';
 import type { Day } from '@/domain/time/day';
 import { createParseDocuments } from '@/services/backend/parseDocuments';
 import { type BackendServices, createRequest, throwAsFailure } from '@/services/backend/request';
@@ -31,7 +38,6 @@ export interface ReadingWrites {
 export function createReadingWrites(db: Firestore, services: BackendServices): ReadingWrites {
   const request = createRequest(services);
   const parse = createParseDocuments(services.reportError);
-  const format = SERVER_FORMAT;
 
   // The SDK repeats a commit that met a conflict. A failed read is left to our own backoff.
   function transact<Result>(steps: (transaction: Transaction) => Promise<Result>): Promise<Result> {
@@ -44,7 +50,7 @@ export function createReadingWrites(db: Firestore, services: BackendServices): R
     add(userId, day, readings) {
       const batch = writeBatch(db);
       for (const reading of readings) {
-        batch.set(doc(db, paths.readings(userId), reading.id), { ...reading, format });
+        batch.set(doc(db, paths.readings(userId), reading.id), withFormat(reading));
       }
       batch.set(doc(db, paths.days(userId), day), summaryChange(day, readings, 1), { merge: true });
       return request(() => batch.commit());
@@ -57,7 +63,7 @@ export function createReadingWrites(db: Firestore, services: BackendServices): R
         const [stored] = parse(rowSchema, [await transaction.get(ref)]);
         if (!isReading(stored)) return;
         const change = summaryChange(stored.day, [stored], -1);
-        transaction.set(ref, { ...tombstoneOf(stored), format });
+        transaction.set(ref, withFormat(tombstoneOf(stored)));
         transaction.set(doc(db, paths.days(userId), stored.day), change, { merge: true });
       }),
 
@@ -70,7 +76,7 @@ export function createReadingWrites(db: Firestore, services: BackendServices): R
         ]);
         const rows = parse(rowSchema, stored);
         const latest = await revise(parse(latestSchema, [current])[0], rows);
-        transaction.set(ref, { ...latest, format });
+        transaction.set(ref, withFormat(latest));
         return latest;
       }),
   };

@@ -2,10 +2,10 @@ import { mapValues } from 'es-toolkit/object';
 import { deleteField, increment } from 'firebase/firestore/lite';
 
 import { isDaily } from '@/domain/metrics';
-import { SERVER_FORMAT } from '@/domain/paths';
-import type { Reading } from '@/domain/reading';
 import { dailyValueOf, tallyChanges } from '@/domain/readings/daySummary';
+import type { Reading } from '@/domain/readings/reading';
 import type { Counts } from '@/domain/readings/tally';
+import { withFormat } from '@/domain/serverFormat';
 import type { Day } from '@/domain/time/day';
 
 // In a merge, an empty map would wipe the stored one. An undefined field is left out.
@@ -31,11 +31,10 @@ export function summaryChange(day: Day, readings: Reading[], step: 1 | -1): obje
     .filter((reading) => isDaily(reading.metric))
     .map((reading) => [reading.metric, step === 1 ? dailyValueOf(reading) : deleteField()]);
 
-  return {
-    format: SERVER_FORMAT,
+  return withFormat({
     day,
     revision: increment(1),
     tallies: unlessEmpty(Object.fromEntries(tallies)),
     daily: unlessEmpty(Object.fromEntries(daily)),
-  };
+  });
 }

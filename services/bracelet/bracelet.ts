@@ -45,6 +45,7 @@ export async function openBracelet(
 ): Promise<Bracelet> {
   const { clock, radio, foreground, background, reportError } = scope;
   const recorder = createRecorder(scope, settings, readings, ownAlerts);
+  // No frame comes before the connection is refreshed, so `measurer` and `scheduler` exist by then.
   const intake = await openIntake(scope, settings, {
     record: recorder.record,
     onSosPress: sos.onBraceletPress,

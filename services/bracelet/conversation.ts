@@ -66,7 +66,8 @@ export function startConversation(link: Link, clock: Clock, receiver: Receiver):
 
   if (has('frames')) link.subscribe('frames', createFrameReader(onUartFrame, receiver.onBadLine));
   for (const characteristic of link.characteristics) {
-    if ((STANDARD[characteristic]?.delivery ?? 'read') === 'read') continue;
+    const delivery = STANDARD[characteristic]?.delivery;
+    if (delivery !== 'stream' && delivery !== 'notify') continue;
     link.subscribe(characteristic, (packet) => onStandardPacket(characteristic, packet));
   }
 

@@ -5,8 +5,8 @@ import type { BraceletFrame, ReadingFrame } from '@/domain/bracelet/frames';
 import type { MeasuredValue } from '@/domain/bracelet/measurement';
 import { believableTime, HISTORY_REACH_MS, sampleOf } from '@/domain/bracelet/sample';
 import { createStreamThinner } from '@/domain/bracelet/streamThinner';
-import type { Source } from '@/domain/reading';
 import type { Sample } from '@/domain/readings/filing';
+import type { Source } from '@/domain/readings/reading';
 import { statusOf, thresholdFor } from '@/domain/readings/threshold';
 import { MINUTE_MS } from '@/domain/time/durations';
 import type { AccountScope } from '@/services/account/accountScope';
@@ -51,6 +51,7 @@ export async function openIntake(
 
   function save(sample: Sample): void {
     const saved = destinations.record(sample);
+    // Samples saved together share one promise, and its failure must count once.
     if (saved === lastSave) return;
     lastSave = saved;
     saving = saved.catch((error: unknown) => {
@@ -67,8 +68,9 @@ export async function openIntake(
 
     const requester = frame.stored ? undefined : destinations.answerMeasurement(value);
     const keptAt = isStreamed ? thinStream(value) : sample.takenAt;
-    if (requester) save({ ...sample, takenAt: keptAt ?? sample.takenAt, source: requester });
-    else if (keptAt !== undefined) save({ ...sample, takenAt: keptAt });
+    // A requested value is saved even if the stream would drop it.
+    if (keptAt === undefined && !requester) return;
+    save({ ...sample, takenAt: keptAt ?? sample.takenAt, source: requester ?? sample.source });
   }
 
   // Until the history is safely on disk, the next connection has to ask for it again.

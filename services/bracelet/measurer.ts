@@ -9,7 +9,7 @@ import {
   unansweredMetrics,
 } from '@/domain/bracelet/measurement';
 import type { Metric } from '@/domain/metrics';
-import type { Source } from '@/domain/reading';
+import type { Source } from '@/domain/readings/reading';
 import { SECOND_MS } from '@/domain/time/durations';
 import { onChangeOf, type Store } from '@/services/async/store';
 import { waitUntil } from '@/services/async/timers';

@@ -16,7 +16,7 @@ export interface Scheduler {
   /** When the bracelet was last really asked. */
   lastRunAt: Store<number | null>;
   nextRunAt(now: number): number | undefined;
-  /** Phones wake an app when they please, so every wake-up calls this. Calls at once share a run. */
+  /** Phones wake an app when they please, so every wake-up calls this. Overlapping calls share a run. */
   measureIfDue(): Promise<void>;
 }
 
@@ -41,7 +41,8 @@ export async function openScheduler(
 
   async function runIfDue(): Promise<void> {
     const now = clock.now();
-    if (next(now) !== now) return;
+    const isDue = next(now) === now;
+    if (!isDue) return;
 
     const { schedule, preferences } = settings.state.getState();
     const measurement = await measurer.measure(schedule.metrics, 'scheduled');

@@ -7,7 +7,7 @@ export interface Notification {
   /** `sos` is urgent, `alerts` makes a sound, and `quiet` makes none. */
   channel: 'sos' | 'alerts' | 'quiet';
   title: string;
-  /** Kept off Android's lock screen, since it may hold readings. */
+  /** May hold readings. Only the `quiet` channel keeps it off Android's lock screen. */
   body: string;
   /** Adds a Cancel button, which works without opening the app. */
   cancellable?: boolean;

@@ -26,7 +26,7 @@ export interface Background {
   stayAwake(): Promise<void>;
   allowSleep(): Promise<void>;
   /** False if the phone is going to end the app once the task returns. */
-  staysAwake(): boolean;
+  isKeptAwake(): boolean;
 }
 
 export interface SmsComposer {

@@ -19,7 +19,7 @@ import type { LocalStore, Stored } from '@/services/storage/localStore';
 import type { Unsent } from '@/services/sync/queue';
 
 // A bracelet resends up to 7 days, and these rows are how a resend is recognised.
-const DAYS_OF_ROWS_KEPT = 8;
+export const DAYS_OF_ROWS_KEPT = 8;
 const DAY_PREFIX = 'day/';
 
 /** A day that has nothing to send is marked with its summary. */
@@ -74,12 +74,16 @@ export async function openDayStore(local: LocalStore): Promise<DayStore> {
     return Object.keys(marks()).sort().reverse();
   }
 
+  function queuedDays(): Day[] {
+    return markedDays().filter(isQueued);
+  }
+
   async function setMark(day: Day, mark: Mark | undefined): Promise<void> {
     if (isEqual(marks()[day], mark)) return;
     await index.set(mark ? { ...marks(), [day]: mark } : omit(marks(), [day]));
   }
 
-  // The day is right and its mark may not be: a nearly full disk can take one and refuse the other.
+  // Repairs the day's mark: a nearly full disk may have saved the day but not the index.
   async function load(day: Day): Promise<Stored<StoredDay>> {
     const file = await local.open(DAY_PREFIX + day, storedDaySchema, emptyDay(day));
     if (isQueued(day)) return file;
@@ -126,7 +130,7 @@ export async function openDayStore(local: LocalStore): Promise<DayStore> {
     change,
     onChange: changes.on,
     daysWithReadings: markedDays,
-    queuedDays: () => markedDays().filter(isQueued),
+    queuedDays,
     async dropOldRows(today) {
       const oldestKept = shiftDay(today, -DAYS_OF_ROWS_KEPT);
       const tooOld = markedDays().filter((day) => day < oldestKept && !isQueued(day));
@@ -134,7 +138,7 @@ export async function openDayStore(local: LocalStore): Promise<DayStore> {
     },
     async unsent() {
       const unsent: Unsent = { count: 0, values: {} };
-      for (const day of markedDays().filter(isQueued)) {
+      for (const day of queuedDays()) {
         const stored = await read(day);
         unsent.count += queuedCount(stored);
         unsent.values[DAY_PREFIX + day] = { ...emptyDay(day), queue: stored.queue };

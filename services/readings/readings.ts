@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit/array';
 
-import { type Reading, readingId } from '@/domain/reading';
 import type { DaySummary } from '@/domain/readings/daySummary';
+import { dailyReadingId, type Reading } from '@/domain/readings/reading';
 import {
   hasSyncedReadings,
   isRefreshedBy,
@@ -36,12 +36,9 @@ export interface Readings extends Queue, ReadingSync {
 
 /** Distance is worked out from steps, so it goes when they do. */
 function withDependants(reading: Reading): Reading[] {
-  const { userId, metric, takenAt, day } = reading;
+  const { userId, metric, day } = reading;
   if (metric !== 'steps') return [reading];
-  return [
-    reading,
-    { ...reading, metric: 'distance', id: readingId(userId, 'distance', takenAt, day) },
-  ];
+  return [reading, { ...reading, metric: 'distance', id: dailyReadingId(userId, 'distance', day) }];
 }
 
 export async function openReadings(scope: AccountScope, settings: Settings): Promise<Readings> {

@@ -2,9 +2,9 @@ import { uniq } from 'es-toolkit/array';
 import { createStore } from 'zustand/vanilla';
 
 import { isDaily } from '@/domain/metrics';
-import { type Reading, type Row, supersedes } from '@/domain/reading';
 import { fileSample, type Sample } from '@/domain/readings/filing';
 import type { LatestReadings } from '@/domain/readings/latest';
+import { type Reading, type Row, supersedes } from '@/domain/readings/reading';
 import { MAX_READINGS_PER_DAY, rowCount, rowIn, type StoredDay } from '@/domain/readings/storedDay';
 import { type Day, shiftDay } from '@/domain/time/day';
 import { dayAt } from '@/domain/time/wallClock';

@@ -1,4 +1,4 @@
-import type { SosEvent } from '@/domain/sos/sosEvent';
+import { COUNTDOWN_SECONDS, type SosEvent } from '@/domain/sos/sosEvent';
 import { SECOND_MS } from '@/domain/time/durations';
 import type { AccountScope } from '@/services/account/accountScope';
 import type { Unsubscribe } from '@/services/async/signal';
@@ -9,7 +9,7 @@ export const SOS_NOTIFICATION_ID = 'sos';
 const COUNTING: Notification = {
   id: SOS_NOTIFICATION_ID,
   channel: 'sos',
-  title: 'SOS in 10 seconds',
+  title: `SOS in ${COUNTDOWN_SECONDS} seconds`,
   body: 'Wristward is about to call for help. Press Cancel if you are all right.',
   cancellable: true,
 };
@@ -60,7 +60,8 @@ export function createCountdown(
     const remainingMs = timeLeftMs(event, clock.now());
     const isInFront = foreground.isInFront();
     if (remainingMs > 0) {
-      cancelTick = clock.after(remainingMs % SECOND_MS || SECOND_MS, advance);
+      const untilNextSecondMs = remainingMs % SECOND_MS || SECOND_MS;
+      cancelTick = clock.after(untilNextSecondMs, advance);
       haptics('heavy');
       return post(isInFront ? null : COUNTING);
     }

@@ -161,7 +161,9 @@ export async function openSos(
     hide: () => shownId.setState(unfinished()?.id),
     startManually: () => start({ cause: 'manual', pressTs: [] }),
     sayOk: (eventId) => amend(eventId, { okAt: clock.now() }),
-    idle: async () => void (await waitUntil(clock, COUNTDOWN_MS + SECOND_MS, events.state, isIdle)),
+    async idle() {
+      await waitUntil(clock, COUNTDOWN_MS + SECOND_MS, events.state, isIdle);
+    },
     async cancel() {
       const event = unfinished();
       if (!event) return;

@@ -41,7 +41,7 @@ export interface LocalStore {
   erase(): Promise<void>;
 }
 
-function serialise(value: unknown): string {
+export function serialise(value: unknown): string {
   return JSON.stringify({ format: PHONE_FORMAT, value });
 }
 

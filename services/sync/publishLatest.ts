@@ -1,13 +1,13 @@
 import { compact, uniq } from 'es-toolkit/array';
 
-import { isReading, type Reading, type Row } from '@/domain/reading';
 import {
   type Latest,
   type LatestReadings,
   newestPerMetric,
   newestTakenAt,
 } from '@/domain/readings/latest';
-import { quietAfter } from '@/domain/schedule';
+import { isReading, type Reading, type Row } from '@/domain/readings/reading';
+import { goneQuietAt } from '@/domain/schedule';
 import type { AccountScope } from '@/services/account/accountScope';
 import type { SettingsState } from '@/services/account/settings';
 
@@ -52,7 +52,7 @@ export function publishLatest(
       lastSyncAt: now,
       utcOffsetMin: clock.zone(now),
       quietAfter:
-        newest === undefined ? undefined : quietAfter(settings.schedule, newest, clock.zone),
+        newest === undefined ? undefined : goneQuietAt(settings.schedule, newest, clock.zone),
     };
   }
 

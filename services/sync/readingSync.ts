@@ -1,5 +1,5 @@
-import { isReading } from '@/domain/reading';
 import type { Latest } from '@/domain/readings/latest';
+import { isReading } from '@/domain/readings/reading';
 import { withUploaded } from '@/domain/readings/storedDay';
 import type { Day } from '@/domain/time/day';
 import { MINUTE_MS } from '@/domain/time/durations';

@@ -70,23 +70,31 @@ export async function openSyncedCollection<Item extends object>(
       if (id === undefined) return;
       await send(id, items[id]);
 
-      const now = state.getState();
-      if (now.items[id] === items[id]) void state.set({ ...now, queued: without(now.queued, id) });
+      const current = state.getState();
+      if (current.items[id] === items[id])
+        void state.set({ ...current, queued: without(current.queued, id) });
     }
   }
 
   function change(items: Record<string, Item>, ids: string[]): Promise<void> {
-    const now = state.getState();
-    const written = state.set({ ...now, items, queued: [...without(now.queued, ...ids), ...ids] });
+    const current = state.getState();
+    const written = state.set({
+      ...current,
+      items,
+      queued: [...without(current.queued, ...ids), ...ids],
+    });
     void loop.run();
     return written;
   }
 
   function receive(fromServer: Item[]): void {
-    const now = state.getState();
-    const items = { ...omit(keyBy(fromServer, idOf), now.queued), ...pick(now.items, now.queued) };
-    if (now.isLoaded && JSON.stringify(items) === JSON.stringify(now.items)) return;
-    void state.set({ ...now, items, isLoaded: true });
+    const current = state.getState();
+    const items = {
+      ...omit(keyBy(fromServer, idOf), current.queued),
+      ...pick(current.items, current.queued),
+    };
+    if (current.isLoaded && JSON.stringify(items) === JSON.stringify(current.items)) return;
+    void state.set({ ...current, items, isLoaded: true });
   }
 
   scope.onClose(loop.stop, feed(receive));

@@ -1,7 +1,7 @@
 import { chunk, keyBy, partition } from 'es-toolkit/array';
 
 import { type Failure, isFailure } from '@/domain/failure';
-import { type Reading, type Row, supersedes } from '@/domain/reading';
+import { type Reading, type Row, supersedes } from '@/domain/readings/reading';
 import type { Day } from '@/domain/time/day';
 import type { AccountScope } from '@/services/account/accountScope';
 

@@ -2,8 +2,9 @@ import { within } from '@testing-library/react-native';
 import { meanBy, range, round } from 'es-toolkit/math';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
-import { clockTimeAt } from '@/domain/time/wallClock';
-import { aCarerOf, aWearer, onServer, phoneOf } from '@/tests/support/phones';
+import { ANN, BOB } from '@/tests/support/family';
+import { aCarerOf, aWearer, onServer, phoneOf, reconnect } from '@/tests/support/phones';
+import { requestTimes } from '@/tests/support/readings/wearer';
 import { admin } from '@/tests/support/server/admin';
 import { showApp, type ShownApp } from '@/tests/support/showApp';
 
@@ -101,30 +102,25 @@ test('check 7: every 30 minutes, nothing is requested from 22:00 until measuring
   wearer.foreground.goToBackground();
   await wearer.clock.advance(10.5 * HOUR_MS);
 
-  const requests = wearer.bracelet.commands.filter(({ cmd }) => cmd === 'measure');
-  expect(requests.map(({ receivedAt }) => clockTimeAt(receivedAt, 60))).toEqual([
-    '21:30',
-    '07:00',
-    '07:30',
-  ]);
+  expect(requestTimes(wearer)).toEqual(['21:30', '07:00', '07:30']);
 });
 
 test('check 8: ten seconds after a long press on SOS, the composer opens with both contacts', async () => {
   const wearer = await aWearer();
-  await wearer.account().settings.saveContact({ name: 'Ann', phone: '+442079460123' });
-  await wearer.account().settings.saveContact({ name: 'Bob', phone: '+12025550142' });
+  await wearer.account().settings.saveContact(ANN);
+  await wearer.account().settings.saveContact(BOB);
 
   await showApp(wearer).hold('SOS');
   await wearer.clock.advance(10 * SECOND_MS);
   await wearer.settle();
 
-  expect(wearer.sms.opened).toMatchObject([{ phones: ['+442079460123', '+12025550142'] }]);
+  expect(wearer.sms.opened).toMatchObject([{ phones: [ANN.phone, BOB.phone] }]);
   expect(await onServer(wearer, 'sosEvents')).toMatchObject([{ cause: 'manual', state: 'sent' }]);
 });
 
 test('check 9: Cancel during the countdown opens no composer and stores the event as cancelled', async () => {
   const wearer = await aWearer();
-  await wearer.account().settings.saveContact({ name: 'Ann', phone: '+442079460123' });
+  await wearer.account().settings.saveContact(ANN);
   const app = showApp(wearer);
   await app.hold('SOS');
   await wearer.clock.advance(3 * SECOND_MS);
@@ -193,8 +189,7 @@ test('check 12: the Monthly report matches the stored readings, after a deletion
     wearer.bracelet.sendReading('steps', 20 * day);
     await wearer.settle();
   }
-  wearer.network.goOnline();
-  await wearer.settle();
+  await reconnect(wearer);
   const app = showApp(wearer);
   await app.press(/^Heart rate: 99/);
   await app.press(/^Delete 99 bpm/);
@@ -217,7 +212,7 @@ test('check 12: the Monthly report matches the stored readings, after a deletion
       1,
     );
   const card = (metric: string) => within(app.getByTestId(`report-${metric}`));
-  await app.findByLabelText(`Readings: ${stored.length - 1}`);
+  await app.findByLabelText(`Readings: ${stored.filter(({ deleted }) => !deleted).length}`);
   expect(card('hr').getByLabelText(`Average: ${mean('hr')}`)).toBeOnTheScreen();
   expect(
     card('bp').getByLabelText(`Average: ${mean('bp')}/${mean('bp', 'value2')}`),

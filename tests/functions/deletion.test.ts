@@ -15,10 +15,10 @@ import { outcomeOf, repeat } from '@/tests/functions/attempts';
 import { raiseSos } from '@/tests/functions/sendSos';
 import { addCarer, admin, aFamily, alertsOf, server } from '@/tests/functions/testServer';
 import { samplesOf } from '@/tests/rules/samples';
-import { type Account, freshEmail, loginExists } from '@/tests/support/server/logins';
+import { type TestUser, freshEmail, loginExists } from '@/tests/support/server/logins';
 import { anAlert, aReading } from '@/tests/support/server/records';
 
-let account: Account;
+let account: TestUser;
 let marker: string;
 
 const traces = () => admin.pathsMentioning(account.id, account.email, account.name);
@@ -143,8 +143,8 @@ test('another carer’s answer to the same SOS is kept', async () => {
   await deleteAccount();
 
   const [receipt] = await admin.list(paths.sosReceipts(wearer.id));
-  expect(receipt?.responders).toEqual({ [carer.id]: 'Carol' });
-  expect(await alertsOf(wearer)).toMatchObject([{ text: expect.stringContaining('Carol') }]);
+  expect(receipt?.responders).toEqual({ [carer.id]: 'Clara' });
+  expect(await alertsOf(wearer)).toMatchObject([{ text: expect.stringContaining('Clara') }]);
 });
 
 test('the address’s code and its limit are deleted', async () => {

@@ -4,11 +4,11 @@ import { fanOutOutOfRange } from '@/functions/src/alerts/outOfRange';
 import { leave, revoke } from '@/functions/src/carers/endLink';
 import { outcomeOf } from '@/tests/functions/attempts';
 import { admin, aFamily, alertsOf, inboxOf, server } from '@/tests/functions/testServer';
-import type { Account } from '@/tests/support/server/logins';
+import type { TestUser } from '@/tests/support/server/logins';
 import { anAlert } from '@/tests/support/server/records';
 
-let wearer: Account;
-let carer: Account;
+let wearer: TestUser;
+let carer: TestUser;
 
 const storedLink = () => admin.read(`${paths.careLinks}/${careLinkKey(wearer.id, carer.email)}`);
 

@@ -1,11 +1,11 @@
 import { careLinkKey } from '@/domain/account/careLink';
 import { paths } from '@/domain/paths';
 import { outcomeOf } from '@/tests/functions/attempts';
-import { phoneOf, phoneWith } from '@/tests/functions/phone';
+import { clientOf, clientWith } from '@/tests/functions/client';
 import { admin } from '@/tests/support/server/admin';
 import { eventually } from '@/tests/support/server/eventually';
 import {
-  type Account,
+  type TestUser,
   freshEmail,
   idTokenByCustomToken,
   loginExists,
@@ -15,19 +15,19 @@ import { anAlert, anSosEvent, aReading } from '@/tests/support/server/records';
 
 // These go through the built functions in the emulator, so they check how each one is wired.
 
-const signedOut = phoneWith();
-let wearer: Account;
-let carer: Account;
+const signedOut = clientWith();
+let wearer: TestUser;
+let carer: TestUser;
 
 const storedLink = () => admin.read(`${paths.careLinks}/${careLinkKey(wearer.id, carer.email)}`);
 
 async function signInByCode(email: string) {
   await signedOut.call('requestCode', { email });
   const { token } = await signedOut.call('redeemCode', { email, code: await newestCode(email) });
-  return phoneWith(await idTokenByCustomToken(token));
+  return clientWith(await idTokenByCustomToken(token));
 }
 
-async function storeReading({ id }: Account) {
+async function storeReading({ id }: TestUser) {
   const path = `${paths.readings(id)}/one`;
   await admin.write({ [path]: aReading(id) });
   return path;
@@ -35,15 +35,15 @@ async function storeReading({ id }: Account) {
 
 beforeEach(async () => {
   wearer = await admin.createAccount();
-  carer = await admin.createAccount({ name: 'Carol', email: `carer.${freshEmail()}` });
+  carer = await admin.createAccount({ name: 'Clara', email: `carer.${freshEmail()}` });
 });
 
 test('an address invited with capitals and spaces gives one link, which its owner accepts', async () => {
   const typed = ` ${carer.email.replace('carer', 'Carer').replace('example', 'Example')} `;
 
-  await (await phoneOf(wearer)).call('inviteCarer', { email: typed });
+  await (await clientOf(wearer)).call('inviteCarer', { email: typed });
   const links = (await admin.list(paths.careLinks)).filter((link) => link.wearerId === wearer.id);
-  await (await phoneOf(carer)).call('acceptInvitation', { wearerId: wearer.id });
+  await (await clientOf(carer)).call('acceptInvitation', { wearerId: wearer.id });
 
   expect(links).toMatchObject([{ state: 'pending', carerEmail: carer.email }]);
   expect(await storedLink()).toMatchObject({ state: 'accepted' });
@@ -51,10 +51,10 @@ test('an address invited with capitals and spaces gives one link, which its owne
 
 test('a revoked carer loses the readings at once', async () => {
   await admin.link(wearer, carer);
-  const [carersPhone, reading] = [await phoneOf(carer), await storeReading(wearer)];
+  const [carersPhone, reading] = [await clientOf(carer), await storeReading(wearer)];
   expect(await carersPhone.canRead(reading)).toBe(true);
 
-  await (await phoneOf(wearer)).call('revokeCarer', { email: carer.email });
+  await (await clientOf(wearer)).call('revokeCarer', { email: carer.email });
 
   expect(await carersPhone.canRead(reading)).toBe(false);
 });
@@ -65,17 +65,17 @@ test.each([
 ] as const)('%s ends a link that is %s', async (name, state) => {
   await admin.link(wearer, carer, state);
 
-  await (await phoneOf(carer)).call(name, { wearerId: wearer.id });
+  await (await clientOf(carer)).call(name, { wearerId: wearer.id });
 
   expect(await storedLink()).toMatchObject({ state: 'revoked' });
 });
 
 describe('the first registrant of another’s address', () => {
-  let registrant: ReturnType<typeof phoneWith>;
+  let registrant: ReturnType<typeof clientWith>;
 
   beforeEach(async () => {
     carer = await admin.createAccount({ isProven: false });
-    registrant = await phoneOf(carer);
+    registrant = await clientOf(carer);
     await admin.link(wearer, carer, 'pending');
   });
 
@@ -136,7 +136,7 @@ test('a carer who is emailed an SOS can tell the wearer that they are on it', as
   await admin.write({ [`${paths.sosEvents(wearer.id)}/${event.id}`]: event });
   await waitForMail(carer.email, /needs help/);
 
-  await (await phoneOf(carer)).call('answerSos', { wearerId: wearer.id, sosEventId: event.id });
+  await (await clientOf(carer)).call('answerSos', { wearerId: wearer.id, sosEventId: event.id });
 
   expect(await admin.list(paths.alerts(wearer.id))).toMatchObject([{ kind: 'sosUpdate' }]);
 });
@@ -144,7 +144,7 @@ test('a carer who is emailed an SOS can tell the wearer that they are on it', as
 test('a deletion finishes without the phone', async () => {
   const reading = await storeReading(wearer);
 
-  await (await phoneOf(wearer)).call('deleteAccount', {});
+  await (await clientOf(wearer)).call('deleteAccount', {});
 
   await eventually('the login to go', async () => !(await loginExists(wearer.email)));
   expect(await admin.read(reading)).toBeUndefined();

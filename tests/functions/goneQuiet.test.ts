@@ -5,15 +5,15 @@ import { alertOnSilences } from '@/functions/src/alerts/goneQuiet';
 import { deleteMatches } from '@/functions/src/documents';
 import { serverPaths } from '@/functions/src/serverPaths';
 import { admin, aFamily, alertsOf, inboxOf, server } from '@/tests/functions/testServer';
-import type { Account } from '@/tests/support/server/logins';
+import type { TestUser } from '@/tests/support/server/logins';
 import { aReading, latestAfter, NOON } from '@/tests/support/server/records';
 
 const QUIET_AFTER = NOON + 3 * HOUR_MS;
 
-let wearer: Account;
-let carer: Account;
+let wearer: TestUser;
+let carer: TestUser;
 
-function publish({ id }: Account, takenAt: number, changes?: Partial<Latest>) {
+function publish({ id }: TestUser, takenAt: number, changes?: Partial<Latest>) {
   const latest = { ...latestAfter(aReading(id, { takenAt })), ...changes };
   return admin.write({ [`${paths.latest}/${id}`]: latest });
 }

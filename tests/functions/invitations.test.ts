@@ -5,14 +5,14 @@ import { revoke } from '@/functions/src/carers/endLink';
 import { accept, invite } from '@/functions/src/carers/invitations';
 import { outcomeOf, repeat } from '@/tests/functions/attempts';
 import { addCarer, admin, clock, server } from '@/tests/functions/testServer';
-import { type Account, createLogin, freshEmail } from '@/tests/support/server/logins';
+import { type TestUser, createLogin, freshEmail } from '@/tests/support/server/logins';
 import { mailTo, refuseMailTo } from '@/tests/support/server/mailbox';
 
-let wearer: Account;
-let carer: Account;
+let wearer: TestUser;
+let carer: TestUser;
 
 const inviting = (email = freshEmail()) => outcomeOf(invite(server, wearer, { email }));
-const acceptingAs = (who: Account) => outcomeOf(accept(server, who, { wearerId: wearer.id }));
+const acceptingAs = (who: TestUser) => outcomeOf(accept(server, who, { wearerId: wearer.id }));
 const storedLink = () => admin.read(`${paths.careLinks}/${careLinkKey(wearer.id, carer.email)}`);
 
 async function inviteAndRevoke() {
@@ -22,7 +22,7 @@ async function inviteAndRevoke() {
 
 beforeEach(async () => {
   wearer = await admin.createAccount();
-  carer = await admin.createAccount({ name: 'Carol' });
+  carer = await admin.createAccount({ name: 'Clara' });
 });
 
 describe('inviting', () => {
@@ -120,7 +120,7 @@ describe('accepting', () => {
     expect(await storedLink()).toMatchObject({
       state: 'accepted',
       carerId: carer.id,
-      carerName: 'Carol',
+      carerName: 'Clara',
     });
   });
 

@@ -8,12 +8,12 @@ import { raiseSos } from '@/tests/functions/sendSos';
 import { addCarer, aFamily, clock, mailIdsQueuedFor, server } from '@/tests/functions/testServer';
 import { SMTP } from '@/tests/support/server/emulators';
 import { eventually } from '@/tests/support/server/eventually';
-import { type Account, freshEmail } from '@/tests/support/server/logins';
+import { type TestUser, freshEmail } from '@/tests/support/server/logins';
 import { acceptMailTo, mailTo, refuseMailTo } from '@/tests/support/server/mailbox';
 
 describe('an SOS mailed to two carers', () => {
-  let carol: Account;
-  let dan: Account;
+  let clara: TestUser;
+  let dan: TestUser;
   let mailIds: string[];
 
   function runTriggers(mailer = server.mailer) {
@@ -21,41 +21,41 @@ describe('an SOS mailed to two carers', () => {
   }
 
   async function received() {
-    return { carol: (await mailTo(carol.email)).length, dan: (await mailTo(dan.email)).length };
+    return { clara: (await mailTo(clara.email)).length, dan: (await mailTo(dan.email)).length };
   }
 
   beforeEach(async () => {
     const { wearer, carer } = await aFamily();
-    carol = carer;
+    clara = carer;
     dan = await addCarer(wearer, 'Dan');
     await raiseSos(wearer);
-    mailIds = [...(await mailIdsQueuedFor(carol)), ...(await mailIdsQueuedFor(dan))];
+    mailIds = [...(await mailIdsQueuedFor(clara)), ...(await mailIdsQueuedFor(dan))];
   });
 
   test('reaches one although the other’s mail fails', async () => {
-    await refuseMailTo(carol.email);
+    await refuseMailTo(clara.email);
 
     expect(await runTriggers()).toEqual(['mailDown', 'done']);
-    expect(await received()).toEqual({ carol: 0, dan: 1 });
+    expect(await received()).toEqual({ clara: 0, dan: 1 });
   });
 
   test('is tried again only for the carer it did not reach', async () => {
-    await refuseMailTo(carol.email);
+    await refuseMailTo(clara.email);
     await runTriggers();
-    await acceptMailTo(carol.email);
+    await acceptMailTo(clara.email);
 
     await runTriggers();
 
-    expect(await received()).toEqual({ carol: 1, dan: 1 });
+    expect(await received()).toEqual({ clara: 1, dan: 1 });
   });
 
   test('is given up after six hours', async () => {
-    await refuseMailTo(carol.email);
+    await refuseMailTo(clara.email);
     await runTriggers();
     clock.now += 6 * HOUR_MS;
 
     expect(await runTriggers()).toEqual(['done', 'done']);
-    expect(await mailIdsQueuedFor(carol)).toEqual([]);
+    expect(await mailIdsQueuedFor(clara)).toEqual([]);
   });
 
   describe('while an earlier run hangs in sending', () => {
@@ -74,7 +74,7 @@ describe('an SOS mailed to two carers', () => {
 
       await runTriggers();
 
-      expect(await received()).toEqual({ carol: 1, dan: 1 });
+      expect(await received()).toEqual({ clara: 1, dan: 1 });
     });
   });
 });

@@ -1,5 +1,5 @@
 import { alertSchema } from '@/domain/alerts/alert';
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { fanOutOutOfRange } from '@/functions/src/alerts/outOfRange';
 import {
@@ -11,11 +11,11 @@ import {
   inboxOf,
   server,
 } from '@/tests/functions/testServer';
-import { type Account, createLogin } from '@/tests/support/server/logins';
+import { type TestUser, createLogin } from '@/tests/support/server/logins';
 import { anAlert, NOON } from '@/tests/support/server/records';
 
-let wearer: Account;
-let carer: Account;
+let wearer: TestUser;
+let carer: TestUser;
 
 function report(reading?: Partial<Reading>) {
   return fanOutOutOfRange(server, anAlert(wearer.id, { takenAt: clock.now, ...reading }));

@@ -5,7 +5,7 @@ import { mailCode } from '@/functions/src/accounts/signInCodes';
 import { outcomeOf } from '@/tests/functions/attempts';
 import { admin, aFamily, server } from '@/tests/functions/testServer';
 import {
-  type Account,
+  type TestUser,
   createLogin,
   freshEmail,
   idTokenByCustomToken,
@@ -14,7 +14,7 @@ import {
 } from '@/tests/support/server/logins';
 import { newestCode } from '@/tests/support/server/mailbox';
 
-async function signIn(email: string, caller?: Account) {
+async function signIn(email: string, caller?: TestUser) {
   await mailCode(server, email);
   return signInByCode(server, { email, code: await newestCode(email) }, caller);
 }

@@ -12,11 +12,11 @@ import {
   mailIdsQueuedFor,
   server,
 } from '@/tests/functions/testServer';
-import type { Account } from '@/tests/support/server/logins';
+import type { TestUser } from '@/tests/support/server/logins';
 import { anSosEvent, NOON } from '@/tests/support/server/records';
 
-let wearer: Account;
-let carer: Account;
+let wearer: TestUser;
+let carer: TestUser;
 let counting: SosEvent;
 let raised: SosEvent;
 let cancelled: SosEvent;

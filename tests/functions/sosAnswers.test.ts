@@ -5,16 +5,16 @@ import { recordSosAnswer } from '@/functions/src/alerts/sosAnswers';
 import { outcomeOf } from '@/tests/functions/attempts';
 import { raiseSos } from '@/tests/functions/sendSos';
 import { addCarer, admin, aFamily, alertsOf, clock, server } from '@/tests/functions/testServer';
-import type { Account } from '@/tests/support/server/logins';
+import type { TestUser } from '@/tests/support/server/logins';
 import { NOON } from '@/tests/support/server/records';
 
-let wearer: Account;
-let carer: Account;
+let wearer: TestUser;
+let carer: TestUser;
 let sos: CallableInput<'answerSos'>;
 
-const answerAs = (who: Account) => outcomeOf(recordSosAnswer(server, who, sos));
+const answerAs = (who: TestUser) => outcomeOf(recordSosAnswer(server, who, sos));
 
-async function updatesOf(account: Account) {
+async function updatesOf(account: TestUser) {
   return (await alertsOf(account)).filter(({ kind }) => kind === 'sosUpdate');
 }
 
@@ -30,7 +30,7 @@ test('each carer who answers joins the receipt’s responders', async () => {
   await answerAs(second);
 
   expect(await admin.list(paths.sosReceipts(wearer.id))).toMatchObject([
-    { responders: { [carer.id]: 'Carol', [second.id]: 'Dan' } },
+    { responders: { [carer.id]: 'Clara', [second.id]: 'Dan' } },
   ]);
 });
 
@@ -38,7 +38,7 @@ test('the wearer is told who is on it', async () => {
   await answerAs(carer);
 
   expect(await updatesOf(wearer)).toMatchObject([
-    { sosEventId: sos.sosEventId, text: 'Carol has seen your SOS and is on it.' },
+    { sosEventId: sos.sosEventId, text: 'Clara has seen your SOS and is on it.' },
   ]);
 });
 
@@ -48,7 +48,7 @@ test('the other carers are told, but not the one who answered', async () => {
   await answerAs(carer);
 
   expect(await updatesOf(other)).toMatchObject([
-    { text: 'Carol has seen the SOS from Walter and is on it.' },
+    { text: 'Clara has seen the SOS from Walter and is on it.' },
   ]);
   expect(await updatesOf(carer)).toEqual([]);
 });

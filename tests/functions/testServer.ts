@@ -11,7 +11,7 @@ import type { Server } from '@/functions/src/server';
 import { serverPaths } from '@/functions/src/serverPaths';
 import { createAdmin } from '@/tests/support/server/admin';
 import { PROJECT_ID, SMTP } from '@/tests/support/server/emulators';
-import type { Account } from '@/tests/support/server/logins';
+import type { TestUser } from '@/tests/support/server/logins';
 import { mailTo } from '@/tests/support/server/mailbox';
 import { NOON } from '@/tests/support/server/records';
 
@@ -42,30 +42,30 @@ afterAll(async () => {
   await Promise.all([firestoreApp, authApp].map(deleteApp));
 });
 
-export async function addCarer(wearer: Account, name = 'Carol'): Promise<Account> {
+export async function addCarer(wearer: TestUser, name = 'Clara'): Promise<TestUser> {
   const carer = await admin.createAccount({ name });
   await admin.link(wearer, carer);
   return carer;
 }
 
-/** Walter, and Carol who follows him. */
+/** Walter, and Clara who follows him. */
 export async function aFamily() {
   const wearer = await admin.createAccount();
   return { wearer, carer: await addCarer(wearer) };
 }
 
 /** Oldest first. */
-export async function alertsOf({ id }: Account) {
+export async function alertsOf({ id }: TestUser) {
   return (await admin.list(paths.alerts(id))).sort((a, b) => a.createdAt - b.createdAt);
 }
 
-export async function mailIdsQueuedFor({ id }: Account): Promise<string[]> {
+export async function mailIdsQueuedFor({ id }: TestUser): Promise<string[]> {
   const queued = server.db.collection(serverPaths.mailQueue).where('carerId', '==', id);
   return (await queued.get()).docs.map((snapshot) => snapshot.id);
 }
 
 /** A carer's mail, once what is queued for them has been sent as its trigger would send it. */
-export async function inboxOf(carer: Account) {
+export async function inboxOf(carer: TestUser) {
   for (const mailId of await mailIdsQueuedFor(carer)) await sendQueuedMail(server, mailId);
   return mailTo(carer.email);
 }

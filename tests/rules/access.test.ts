@@ -4,9 +4,9 @@ import { serverPaths } from '@/functions/src/serverPaths';
 import { admin } from '@/tests/rules/project';
 import { NOBODY, OWNER, OWNER_AND_CARER, rolesAllowed } from '@/tests/rules/roles';
 import { type SampleName, samplesOf } from '@/tests/rules/samples';
-import type { Account } from '@/tests/support/server/logins';
+import type { TestUser } from '@/tests/support/server/logins';
 
-async function stored(db: Firestore, wearer: Account, name: SampleName) {
+async function stored(db: Firestore, wearer: TestUser, name: SampleName) {
   const { path, fields } = samplesOf(wearer)[name];
   await admin.write({ [path]: fields });
   return doc(db, path);
@@ -66,7 +66,7 @@ describe('changing', () => {
     ['latest', { battery: 40 }],
     ['device', { battery: 40 }],
     ['schedule', { enabled: false }],
-    ['contact', { name: 'Carol' }],
+    ['contact', { name: 'Clara' }],
     ['threshold', { high: 120 }],
     ['summary', { revision: 2 }],
     ['rangeAlert', { read: true }],
@@ -106,7 +106,7 @@ describe.each([
   serverPaths.rateLimits('users/{uid}'),
   'users/{uid}/plans',
 ])('%s', (collection) => {
-  const ref = (db: Firestore, { id }: Account) => doc(db, collection.replace('{uid}', id), id);
+  const ref = (db: Firestore, { id }: TestUser) => doc(db, collection.replace('{uid}', id), id);
 
   test('nobody reads it', async () => {
     expect(await rolesAllowed((db, wearer) => getDoc(ref(db, wearer)))).toEqual(NOBODY);

@@ -15,14 +15,14 @@ import { paths } from '@/domain/paths';
 import { serverPaths } from '@/functions/src/serverPaths';
 import { admin, firestoreOf, someone } from '@/tests/rules/project';
 import { NOBODY, OWNER, rolesAllowed } from '@/tests/rules/roles';
-import type { Account } from '@/tests/support/server/logins';
+import type { TestUser } from '@/tests/support/server/logins';
 
 function openLinks(db: Firestore, field: string, value: string) {
   const isOpen = where('state', 'in', ['pending', 'accepted']);
   return getDocs(query(collection(db, paths.careLinks), where(field, '==', value), isOpen));
 }
 
-function linkBetween(db: Firestore, wearer: Account, carer = someone()) {
+function linkBetween(db: Firestore, wearer: TestUser, carer = someone()) {
   return doc(db, paths.careLinks, careLinkKey(wearer.id, carer.email));
 }
 
@@ -48,8 +48,8 @@ test('nobody deletes a link', async () => {
 });
 
 describe('the invitations to an address', () => {
-  let carer: Account;
-  const listAs = (viewer?: Account) => openLinks(firestoreOf(viewer), 'carerEmail', carer.email);
+  let carer: TestUser;
+  const listAs = (viewer?: TestUser) => openLinks(firestoreOf(viewer), 'carerEmail', carer.email);
 
   beforeEach(async () => {
     carer = someone();

@@ -11,7 +11,7 @@ import {
 
 import { createAdmin } from '@/tests/support/server/admin';
 import { EMULATORS } from '@/tests/support/server/emulators';
-import { type Account, freshEmail } from '@/tests/support/server/logins';
+import { type TestUser, freshEmail } from '@/tests/support/server/logins';
 
 // Each test file that imports this gets a project of its own, in which no function fires.
 const projectId = `demo-rules-${randomUUID()}`;
@@ -28,7 +28,7 @@ afterAll(() => environment.cleanup());
 export const admin = createAdmin(projectId);
 
 /** The rules see only tokens, so these accounts need no login. */
-export function someone(fields?: Partial<Account>): Account {
+export function someone(fields?: Partial<TestUser>): TestUser {
   return {
     id: randomUUID(),
     name: 'Sam',
@@ -39,7 +39,7 @@ export function someone(fields?: Partial<Account>): Account {
   };
 }
 
-export function firestoreOf(account: Account | undefined) {
+export function firestoreOf(account: TestUser | undefined) {
   const app = initializeApp({ projectId }, randomUUID());
   const db = initializeFirestore(app, { ignoreUndefinedProperties: true });
   const mockUserToken = account && {

@@ -3,17 +3,18 @@ import { filterAsync } from 'es-toolkit/array';
 import { doc, type Firestore, setDoc, writeBatch } from 'firebase/firestore/lite';
 
 import { isDaily, METRIC_FACTS, METRICS } from '@/domain/metrics';
-import { paths, SERVER_FORMAT as format } from '@/domain/paths';
-import { type Reading, type Row, tombstoneOf } from '@/domain/reading';
+import { paths } from '@/domain/paths';
+import { type Reading, type Row, tombstoneOf } from '@/domain/readings/reading';
+import { withFormat } from '@/domain/serverFormat';
 import { summaryChange } from '@/services/backend/summaryChange';
 import { canCreate } from '@/tests/rules/ownerWrites';
 import { admin, firestoreOf, isAllowed, someone } from '@/tests/rules/project';
 import { OWNER, rolesAllowed } from '@/tests/rules/roles';
-import type { Account } from '@/tests/support/server/logins';
+import type { TestUser } from '@/tests/support/server/logins';
 import { aReading, NOON } from '@/tests/support/server/records';
 
 const DAY = '2026-06-10';
-let wearer: Account;
+let wearer: TestUser;
 
 beforeEach(() => {
   wearer = someone();
@@ -22,7 +23,7 @@ beforeEach(() => {
 async function replace(db: Firestore, stored: Row, replacement: object) {
   const path = `${paths.readings(stored.userId)}/${stored.id}`;
   await admin.write({ [path]: stored });
-  await setDoc(doc(db, path), { ...replacement, format });
+  await setDoc(doc(db, path), withFormat(replacement));
 }
 
 function canReplace(stored: Row, replacement: object) {
@@ -114,7 +115,7 @@ describe('batches', () => {
     const db = firestoreOf(wearer);
     const batch = writeBatch(db);
     for (const reading of readings) {
-      batch.set(doc(db, paths.readings(wearer.id), reading.id), { ...reading, format });
+      batch.set(doc(db, paths.readings(wearer.id), reading.id), withFormat(reading));
     }
     batch.set(doc(db, paths.days(wearer.id), DAY), summaryChange(DAY, readings, 1), {
       merge: true,

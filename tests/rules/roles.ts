@@ -3,25 +3,25 @@ import type { Firestore } from 'firebase/firestore/lite';
 import type { CareLink } from '@/domain/account/careLink';
 import { serverPaths } from '@/functions/src/serverPaths';
 import { admin, firestoreOf, isAllowed, someone } from '@/tests/rules/project';
-import type { Account } from '@/tests/support/server/logins';
+import type { TestUser } from '@/tests/support/server/logins';
 
-async function carerOf(wearer: Account, state?: CareLink['state']) {
+async function carerOf(wearer: TestUser, state?: CareLink['state']) {
   const carer = someone();
   await admin.link(wearer, carer, state);
   return carer;
 }
 
-async function marked(markers: string, account: Account) {
+async function marked(markers: string, account: TestUser) {
   await admin.write({ [`${markers}/${account.id}`]: {} });
   return account;
 }
 
-const deleted = (account: Account) => marked(serverPaths.deletedAccounts, account);
-const reclaimed = (account: Account) => marked(serverPaths.reclaimedAccounts, account);
-const unproven = (account: Account) => ({ ...account, isProven: false });
+const deleted = (account: TestUser) => marked(serverPaths.deletedAccounts, account);
+const reclaimed = (account: TestUser) => marked(serverPaths.reclaimedAccounts, account);
+const unproven = (account: TestUser) => ({ ...account, isProven: false });
 
 /** Each gives the account that stands in that way to a wearer. */
-const ROLES: Record<string, (wearer: Account) => Promise<Account | undefined>> = {
+const ROLES: Record<string, (wearer: TestUser) => Promise<TestUser | undefined>> = {
   owner: async (wearer) => wearer,
   'unproven owner': async (wearer) => unproven(wearer),
   'owner who reclaimed the account': reclaimed,
@@ -43,7 +43,7 @@ export const NOBODY: string[] = [];
 export const OWNER = ['owner', 'unproven owner', 'owner who reclaimed the account'];
 export const OWNER_AND_CARER = [...OWNER, 'accepted carer'];
 
-type Attempt = (db: Firestore, wearer: Account, actor: Account | undefined) => Promise<unknown>;
+type Attempt = (db: Firestore, wearer: TestUser, actor: TestUser | undefined) => Promise<unknown>;
 
 /** Makes the same attempt in every role, each on a new wearer, so every refusal has its twin. */
 export async function rolesAllowed(attempt: Attempt): Promise<string[]> {

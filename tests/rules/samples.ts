@@ -1,17 +1,18 @@
 import { DEFAULT_PREFERENCES } from '@/domain/account/user';
-import { paths, SERVER_FORMAT } from '@/domain/paths';
+import { paths } from '@/domain/paths';
 import { amendSummary, emptySummary } from '@/domain/readings/daySummary';
 import { thresholdFor } from '@/domain/readings/threshold';
 import { defaultSchedule } from '@/domain/schedule';
-import type { Account } from '@/tests/support/server/logins';
+import { withFormat } from '@/domain/serverFormat';
+import type { TestUser } from '@/tests/support/server/logins';
 import { anAlert, anSosEvent, aReading, latestAfter, NOON } from '@/tests/support/server/records';
 
 function sample(collection: string, id: string, fields: object) {
-  return { collection, path: `${collection}/${id}`, fields: { ...fields, format: SERVER_FORMAT } };
+  return { collection, path: `${collection}/${id}`, fields: withFormat(fields) };
 }
 
 /** One valid document of each kind that belongs to a wearer. */
-export function samplesOf({ id: userId, email }: Account) {
+export function samplesOf({ id: userId, email }: TestUser) {
   const id = 'sample';
   const reading = aReading(userId, { id });
   const profile = { ...DEFAULT_PREFERENCES, id: userId, email, displayName: 'W', createdAt: NOON };

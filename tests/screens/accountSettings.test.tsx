@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit/math';
 
 import { ANN, BOB, callForHelp } from '@/tests/support/family';
-import { aWearer, onServer, type UserPhone } from '@/tests/support/phones';
+import { aWearer, onServer, reconnect, type UserPhone } from '@/tests/support/phones';
 import { eventually } from '@/tests/support/server/eventually';
 import { idTokenByPassword, loginExists } from '@/tests/support/server/logins';
 import { showApp, type ShownApp } from '@/tests/support/showApp';
@@ -29,8 +29,7 @@ describe('in SOS Setup, with no network', () => {
   }
 
   async function contactsAfterReconnecting() {
-    wearer.network.goOnline();
-    await wearer.settle();
+    await reconnect(wearer);
     return onServer(wearer, 'sosContacts');
   }
 
@@ -148,7 +147,13 @@ test('signing out offline first warns of how much is unsent', async () => {
   await app.press('Sign out');
 
   expect(await app.findByText(/^2 changes could not be uploaded/)).toBeOnTheScreen();
+});
+
+test('signing out returns to Sign in', async () => {
+  await app.press('Sign out');
+
   await app.press('Yes, sign out');
+
   expect(await app.findByText('Create an account')).toBeOnTheScreen();
 });
 

@@ -33,18 +33,40 @@ describe('WeCare', () => {
     expect(await app.findByText('You follow nobody yet')).toBeOnTheScreen();
   });
 
-  test('a carer can neither measure nor delete on the wearer’s screens', async () => {
-    const wearer = await aWearer();
-    wearer.bracelet.sendReading('hr', 72);
-    const app = showApp(await aCarerOf(wearer));
+  describe('on the wearer’s screens a carer', () => {
+    async function walterOpened() {
+      const wearer = await aWearer();
+      wearer.bracelet.sendReading('hr', 72);
+      await wearer.settle();
+      const app = showApp(await aCarerOf(wearer));
+      await app.press('Walter');
+      await app.findByLabelText(/^Heart rate: 72/);
+      return app;
+    }
 
-    await app.press('Walter');
-    await app.findByLabelText(/^Heart rate: 72/);
-    expect(app.queryByText(/^(Measure now|SOS)$/)).toBeNull();
+    test('has no Measure now or SOS', async () => {
+      const app = await walterOpened();
 
-    await app.press(/^Heart rate: 72/);
-    await app.findByText('12:00 on 10 Jun');
-    expect(app.queryByLabelText(/^Delete/)).toBeNull();
+      expect(app.queryByText(/^(Measure now|SOS)$/)).toBeNull();
+    });
+
+    test('cannot delete a reading', async () => {
+      const app = await walterOpened();
+
+      await app.press(/^Heart rate: 72/);
+
+      await app.findByText('12:00 on 10 Jun');
+      expect(app.queryByLabelText(/^Delete/)).toBeNull();
+    });
+
+    test('can read a report, but not save it as a file', async () => {
+      const app = await walterOpened();
+
+      await app.press('See reports');
+
+      await app.findByLabelText('Average: 72');
+      expect(app.queryByText('Share report')).toBeNull();
+    });
   });
 
   test('a carer in Los Angeles sees the wearer’s London days and times', async () => {

@@ -2,7 +2,7 @@ import { fireEvent } from '@testing-library/react-native';
 
 import { createStandardDevice, createUnsupportedDevice } from '@/dev/bracelet/otherDevices';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
-import { aWearer, phoneOf } from '@/tests/support/phones';
+import { aWearer, phoneOf, reconnect, type UserPhone } from '@/tests/support/phones';
 import { at } from '@/tests/support/readings/samples';
 import { aNewUser, aScheduledWearer, onPhone, sendAt } from '@/tests/support/readings/wearer';
 import { showApp } from '@/tests/support/showApp';
@@ -30,7 +30,7 @@ describe('Pair Device', () => {
     expect(await app.findByText('Wristward Band')).toBeOnTheScreen();
   });
 
-  test('keeps other devices behind a button, and says when one is not supported', async () => {
+  test('says when a device is not supported', async () => {
     const user = await aNewUser();
     user.run().services.radio.add(createUnsupportedDevice());
     const app = showApp(user);
@@ -39,6 +39,13 @@ describe('Pair Device', () => {
     await app.press(/Kitchen Speaker/);
 
     expect(await app.findByText(/This device is not supported/)).toBeOnTheScreen();
+  });
+
+  test('says when an older Android phone needs Location on', async () => {
+    const user = await aNewUser();
+    user.run().services.radio.setLocationOn(false);
+
+    expect(await showApp(user).findByText('Location is off')).toBeOnTheScreen();
   });
 
   test('says when Bluetooth goes off, and searches again when it is back', async () => {
@@ -97,21 +104,48 @@ describe('the Dashboard', () => {
     expect(wearer.linking.opened).toEqual(['bluetoothSettings']);
   });
 
-  test.each([
-    ['Bluetooth', /may not use Bluetooth/],
-    ['notification', /Notifications are off/],
-  ])('warns of a withdrawn %s permission, with a button to Settings', async (kind, warning) => {
+  test.each<[string, (phone: UserPhone) => void, RegExp]>([
+    [
+      'Bluetooth',
+      (phone) => phone.run().services.radio.setPermission('denied'),
+      /may not use Bluetooth/,
+    ],
+    ['notification', (phone) => phone.notifier.setAllowed(false), /Notifications are off/],
+  ])(
+    'warns of a withdrawn %s permission, with a button to Settings',
+    async (_, withdraw, warning) => {
+      const wearer = await aWearer();
+      const app = showApp(wearer);
+      wearer.foreground.goToBackground();
+      withdraw(wearer);
+      wearer.foreground.comeToFront();
+
+      await app.findByText(warning);
+      await app.press('Open Settings');
+
+      expect(wearer.linking.opened).toEqual(['settings']);
+    },
+  );
+
+  test('warns that storage is full', async () => {
     const wearer = await aWearer();
+    wearer.run().services.storage.setFull(true);
+
+    wearer.bracelet.sendReading('hr', 72);
+
+    expect(await showApp(wearer).findByText(/storage is full/)).toBeOnTheScreen();
+  });
+
+  test('does not render one metric’s card again for another’s reading', async () => {
+    const wearer = await aWearer();
+    await sendAt(wearer, at('12:01'), 'spo2', 97);
     const app = showApp(wearer);
-    wearer.foreground.goToBackground();
-    if (kind === 'Bluetooth') wearer.run().services.radio.setPermission('denied');
-    else wearer.notifier.setAllowed(false);
-    wearer.foreground.comeToFront();
+    const propsBefore = (await app.findByLabelText(/^Blood oxygen: 97/)).props;
 
-    await app.findByText(warning);
-    await app.press('Open Settings');
+    await sendAt(wearer, at('12:01'), 'hr', 72);
 
-    expect(wearer.linking.opened).toEqual(['settings']);
+    await app.findByLabelText(/^Heart rate: 72/);
+    expect(Object.is(app.getByLabelText(/^Blood oxygen: 97/).props, propsBefore)).toBe(true);
   });
 
   test('warns of a low bracelet battery', async () => {
@@ -175,8 +209,7 @@ describe('a low blood oxygen limit typed as "92,5" while offline', () => {
 
   test('follows the account to a new phone', async () => {
     const wearer = await afterSavingIt();
-    wearer.network.goOnline();
-    await wearer.settle();
+    await reconnect(wearer);
 
     const newPhone = await phoneOf(wearer.user);
     await newPhone.pair();

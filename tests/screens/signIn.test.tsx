@@ -1,6 +1,7 @@
-import { startProxy } from '@/dev/proxy';
 import { SECOND_MS } from '@/domain/time/durations';
-import { aPhone, aWearer, phoneOf, TEST_SERVER } from '@/tests/support/phones';
+import { usePasswordEnded } from '@/stores/passwordEnded';
+import { aFaultyRoute } from '@/tests/support/faultyRoute';
+import { aPhone, aWearer, phoneOf } from '@/tests/support/phones';
 import { admin } from '@/tests/support/server/admin';
 import { freshEmail } from '@/tests/support/server/logins';
 import { newestCode, newestSignInLink, waitForMail } from '@/tests/support/server/mailbox';
@@ -76,27 +77,25 @@ describe('with a password', () => {
   });
 
   test('a silent server times out after 15 s, and Retry then signs in', async () => {
-    const auth = await startProxy({ targetPort: TEST_SERVER.authPort, roundTripMs: 0 });
-    try {
-      const phone = aPhone({ server: { ...TEST_SERVER, authPort: auth.port } });
-      const app = showApp(phone);
-      auth.goSilent();
-      await Promise.all([auth.nextLoss(), signIn(app, await admin.createAccount())]);
-      await app.findByRole('button', { name: 'Sign in', busy: true });
+    const { proxy, server } = await aFaultyRoute('authPort');
+    const phone = aPhone({ server });
+    const app = showApp(phone);
+    proxy.goSilent();
+    await Promise.all([proxy.nextLoss(), signIn(app, await admin.createAccount())]);
+    await app.findByRole('button', { name: 'Sign in', busy: true });
 
-      await phone.clock.advance(15 * SECOND_MS);
-      await app.findByText(/taking too long/);
-      auth.recover();
-      await app.press('Retry');
+    await phone.clock.advance(15 * SECOND_MS);
+    await app.findByText(/taking too long/);
+    proxy.recover();
+    await app.press('Retry');
 
-      expect(await app.findByText('Pair Device')).toBeOnTheScreen();
-    } finally {
-      await auth.close();
-    }
+    expect(await app.findByText('Pair Device')).toBeOnTheScreen();
   });
 });
 
 describe('with an emailed code', () => {
+  afterEach(() => usePasswordEnded.setState(false));
+
   test('a new account is asked its name before Pair Device', async () => {
     const phone = aPhone();
     const app = showApp(phone);
@@ -157,7 +156,6 @@ describe('with an emailed code', () => {
     await enterCode(app, await newestCode(email));
 
     expect(await app.findByText('Your old password has ended')).toBeOnTheScreen();
-    await app.press('OK');
   });
 });
 

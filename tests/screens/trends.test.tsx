@@ -5,7 +5,7 @@ import { FlatList } from 'react-native';
 import { paths } from '@/domain/paths';
 import type { DaySummary } from '@/domain/readings/daySummary';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
-import { aCarerOf, phoneOf, type UserPhone } from '@/tests/support/phones';
+import { aCarerOf, phoneOf, reconnect, type UserPhone } from '@/tests/support/phones';
 import { documentsReadBy } from '@/tests/support/readings/reads';
 import { at, june, summaryOf } from '@/tests/support/readings/samples';
 import { aWearerWith, onPhone, readingFrame } from '@/tests/support/readings/wearer';
@@ -86,8 +86,7 @@ describe('Metric Detail', () => {
     await app.press('Delete');
 
     await expectOnlySeventy(app);
-    wearer.network.goOnline();
-    await wearer.settle();
+    await reconnect(wearer);
     await expectOnlySeventy(carerApp);
   });
 
@@ -137,16 +136,22 @@ test('Heart Check explains its trend with the two averages behind it', async () 
   expect(await app.findByText(/66\.0 bpm.*60\.0 bpm.*up 10\.0 %/)).toBeOnTheScreen();
 });
 
-test('Activity shows today’s totals, and no bar for a day without steps', async () => {
-  const monday = readingFrame('steps', 6000, at('20:00', june(8)));
+test('Activity shows today’s totals', async () => {
   const today = [readingFrame('steps', 4400, at('11:00')), readingFrame('kcal', 180, at('11:00'))];
-  const app = showApp(await aWearerWith(monday, ...today));
+  const app = showApp(await aWearerWith(...today));
 
   await app.press('Activity', 'tab');
 
-  await app.findByLabelText(/Monday: 6,000 steps. Tuesday: no reading. Wednesday: 4,400 steps/);
-  expect(app.getByLabelText('Distance: 3.3 km')).toBeOnTheScreen();
+  expect(await app.findByLabelText('Distance: 3.3 km')).toBeOnTheScreen();
   expect(app.getByLabelText('Calories: 180 kcal')).toBeOnTheScreen();
+});
+
+test('Activity has no bar for a day without steps', async () => {
+  const app = showApp(await aWearerWith(readingFrame('steps', 6000, at('20:00', june(8)))));
+
+  await app.press('Activity', 'tab');
+
+  expect(await app.findByLabelText(/Monday: 6,000 steps. Tuesday: no reading/)).toBeOnTheScreen();
 });
 
 describe('Sleep', () => {
@@ -175,7 +180,7 @@ describe('Sleep', () => {
   });
 });
 
-test('Wellbeing shows only today’s scores, and the reading behind each tip', async () => {
+test('Wellbeing goes by today’s readings alone', async () => {
   const oldMood = readingFrame('mood', 30, at('20:00', june(9)));
   const app = showApp(await aWearerWith(oldMood, readingFrame('fatigue', 75, at('11:00'))));
 

@@ -6,7 +6,7 @@ import { paths } from '@/domain/paths';
 import { defaultSchedule } from '@/domain/schedule';
 import { admin } from '@/tests/support/server/admin';
 import { EMULATORS, PROJECT_ID } from '@/tests/support/server/emulators';
-import type { Account } from '@/tests/support/server/logins';
+import type { TestUser } from '@/tests/support/server/logins';
 import { NOON } from '@/tests/support/server/records';
 
 export const TEST_SERVER = {
@@ -20,7 +20,7 @@ export const TEST_SERVER = {
 const DEFAULTS = { startAt: NOON, zone: 'Europe/London', server: TEST_SERVER };
 type PhoneOptions = Partial<typeof DEFAULTS>;
 
-export type UserPhone = SimulatedPhone & { user: Account };
+export type UserPhone = SimulatedPhone & { user: TestUser };
 
 const phones: SimulatedPhone[] = [];
 
@@ -41,7 +41,7 @@ export function aPhone(options?: PhoneOptions): SimulatedPhone {
   return phone;
 }
 
-export async function phoneOf(user: Account, options?: PhoneOptions): Promise<UserPhone> {
+export async function phoneOf(user: TestUser, options?: PhoneOptions): Promise<UserPhone> {
   const phone = aPhone(options);
   await phone.signIn(user);
   return { ...phone, user };
@@ -62,6 +62,11 @@ export async function aCarerOf(wearer: UserPhone, options?: PhoneOptions): Promi
   const user = await admin.createAccount({ name: 'Clara' }, { followsOnly: true });
   await admin.link(wearer.user, user);
   return phoneOf(user, { startAt: wearer.clock.now(), ...options });
+}
+
+export async function reconnect(phone: SimulatedPhone): Promise<void> {
+  phone.network.goOnline();
+  await phone.settle();
 }
 
 /** One of the user's collections, as the server holds it. */

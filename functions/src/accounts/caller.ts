@@ -9,6 +9,7 @@ export interface Caller {
   isProven: boolean;
 }
 
+/** Refuses the signed-out and an earlier registrant. A deleted account passes, to delete again. */
 export async function requireSession({ db }: Server, caller: Caller | undefined): Promise<Caller> {
   if (!caller) throw new Failure('refused');
   const hasEnded = !caller.isProven && (await reclaimedMarker(db, caller.id).get()).exists;
@@ -16,6 +17,7 @@ export async function requireSession({ db }: Server, caller: Caller | undefined)
   return caller;
 }
 
+/** Also refuses an account that is being deleted. */
 export async function requireAccount(server: Server, caller: Caller | undefined): Promise<Caller> {
   const signedIn = await requireSession(server, caller);
   if ((await deletedMarker(server.db, signedIn.id).get()).exists) throw new Failure('refused');

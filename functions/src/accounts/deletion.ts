@@ -1,13 +1,14 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { paths } from '@/domain/paths';
+import { withFormat } from '@/domain/serverFormat';
 import { type Caller, requireSession } from '@/functions/src/accounts/caller';
 import { ifFound } from '@/functions/src/accounts/logins';
 import { deletedMarker, reclaimedMarker } from '@/functions/src/accounts/markers';
 import { profileRef } from '@/functions/src/accounts/profile';
 import { signInCodeRef } from '@/functions/src/accounts/signInCodes';
 import { eraseSosAnswers } from '@/functions/src/alerts/sosAnswers';
-import { deleteMatches, withFormat } from '@/functions/src/documents';
+import { deleteMatches } from '@/functions/src/documents';
 import type { Server } from '@/functions/src/server';
 import { serverPaths } from '@/functions/src/serverPaths';
 

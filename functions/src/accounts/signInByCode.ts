@@ -4,11 +4,12 @@ import type { EmailedCode } from '@/domain/account/credentials';
 import type { RedeemedCode } from '@/domain/callables';
 import { Failure } from '@/domain/failure';
 import { paths } from '@/domain/paths';
+import { withFormat } from '@/domain/serverFormat';
 import type { Caller } from '@/functions/src/accounts/caller';
 import { ifFound } from '@/functions/src/accounts/logins';
 import { deletedMarker, reclaimedMarker } from '@/functions/src/accounts/markers';
 import { spendCode } from '@/functions/src/accounts/signInCodes';
-import { deleteMatches, withFormat } from '@/functions/src/documents';
+import { deleteMatches } from '@/functions/src/documents';
 import type { Server } from '@/functions/src/server';
 
 const PASSWORD_BYTES = 64;
@@ -44,7 +45,7 @@ export async function signInByCode(
   // or one of them could refresh its token into a proven one.
   const passwordEnded = !emailVerified && caller?.id !== uid;
   if (passwordEnded) await endOtherAccess(server, uid);
-  // Naming the address again keeps a change made meanwhile from being proven in its place.
+  // Sets the address too, so that one swapped in meanwhile does not become proven.
   if (!emailVerified) await auth.updateUser(uid, { email, emailVerified: true });
 
   return { token: await auth.createCustomToken(uid), passwordEnded };

@@ -6,8 +6,9 @@ import { z } from 'zod';
 
 import { CODE_DIGITS, CODE_LIFETIME_MIN, type EmailedCode } from '@/domain/account/credentials';
 import { Failure, type FailureReason } from '@/domain/failure';
+import { withFormat } from '@/domain/serverFormat';
 import { MINUTE_MS } from '@/domain/time/durations';
-import { parseIfExists, withFormat } from '@/functions/src/documents';
+import { parseIfExists } from '@/functions/src/documents';
 import { codeLetter } from '@/functions/src/mail/letters';
 import { giveBack, readAllowance, type Use } from '@/functions/src/rateLimits';
 import type { Server } from '@/functions/src/server';

@@ -2,10 +2,10 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { Alert } from '@/domain/alerts/alert';
 import { paths } from '@/domain/paths';
+import { withFormat } from '@/domain/serverFormat';
 import { deletedMarker } from '@/functions/src/accounts/markers';
 import { nameIn, profileRef } from '@/functions/src/accounts/profile';
 import { type AcceptedLink, readAcceptedLinks } from '@/functions/src/carers/links';
-import { withFormat } from '@/functions/src/documents';
 import type { Letter } from '@/functions/src/mail/mailer';
 import { queueMail } from '@/functions/src/mail/mailQueue';
 import { type RateLimitName, readAllowance } from '@/functions/src/rateLimits';

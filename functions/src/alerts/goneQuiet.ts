@@ -4,10 +4,11 @@ import { z } from 'zod';
 import { derivedId } from '@/domain/derivedId';
 import { paths } from '@/domain/paths';
 import { hasGoneQuiet, latestSchema, newestTakenAt } from '@/domain/readings/latest';
+import { withFormat } from '@/domain/serverFormat';
 import { HOUR_MS } from '@/domain/time/durations';
 import { describeMomentWithZone } from '@/domain/time/wallClock';
 import { beginFanOut } from '@/functions/src/alerts/fanOut';
-import { parseIfExists, withFormat } from '@/functions/src/documents';
+import { parseIfExists } from '@/functions/src/documents';
 import { goneQuietLetter } from '@/functions/src/mail/letters';
 import type { Server } from '@/functions/src/server';
 import { serverPaths } from '@/functions/src/serverPaths';
@@ -38,9 +39,10 @@ function alertOnSilence(db: Firestore, latestRef: DocumentReference, at: number)
     const latest = latestSchema.safeParse((await transaction.get(latestRef)).data()).data;
     if (!latest || !hasGoneQuiet(latest, at)) return;
     const silentSince = newestTakenAt(latest.readings);
+    // A phone wrote this time, and an impossible one could not be formatted.
     if (silentSince === undefined || silentSince < 0 || silentSince > at) return;
 
-    // Not named by `quietAfter`, which moves when the schedule changes.
+    // The id leaves out `quietAfter`, or a changed schedule would alert about one silence twice.
     const alertId = derivedId('goneQuiet', wearerId, silentSince);
     const fanOut = await beginFanOut(db, transaction, {
       wearerId,

@@ -2,8 +2,10 @@ import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import { derivedId } from '@/domain/derivedId';
 import { paths } from '@/domain/paths';
+import { withFormat } from '@/domain/serverFormat';
 import {
   isCountingDown,
+  isSosOver,
   type SosEvent,
   sosEventSchema,
   type SosReceipt,
@@ -11,8 +13,8 @@ import {
 } from '@/domain/sos/sosEvent';
 import { SECOND_MS } from '@/domain/time/durations';
 import { beginFanOut } from '@/functions/src/alerts/fanOut';
-import { allClearText, sosText } from '@/functions/src/alerts/sosTexts';
-import { parseIfExists, withFormat } from '@/functions/src/documents';
+import { allClearAlertText, sosAlertText } from '@/functions/src/alerts/sosAlertTexts';
+import { parseIfExists } from '@/functions/src/documents';
 import { sosLetter, sosUpdateLetter } from '@/functions/src/mail/letters';
 import type { Server } from '@/functions/src/server';
 
@@ -41,7 +43,7 @@ function raiseUnlessCancelled({ db, now }: Server, eventRef: DocumentReference):
     });
     if (!fanOut) return;
 
-    const text = sosText(event, fanOut.wearerName, at);
+    const text = sosAlertText(event, fanOut.wearerName, at);
     fanOut.addAlerts({ kind: 'sos', sosEventId, text });
     fanOut.addMail(sosLetter(fanOut.wearerName, text));
     const carerCount = fanOut.carers.length;
@@ -69,7 +71,7 @@ function giveAllClearIfTold({ db, now }: Server, event: SosEvent): Promise<void>
     });
     if (!fanOut) return;
 
-    const text = allClearText(event, fanOut.wearerName);
+    const text = allClearAlertText(event, fanOut.wearerName);
     fanOut.addAlerts({ kind: 'sosUpdate', sosEventId, text });
     fanOut.addMail(sosUpdateLetter(fanOut.wearerName, text));
   });
@@ -97,6 +99,5 @@ export async function fanOutSos(server: Server, wearerId: string, eventId: strin
   if (!event) return;
   await raiseUnlessCancelled(server, eventRef);
 
-  const isOver = event.state === 'cancelled' || event.okAt !== undefined;
-  if (isOver) await giveAllClearIfTold(server, event);
+  if (isSosOver(event)) await giveAllClearIfTold(server, event);
 }

@@ -2,19 +2,17 @@ import { randomUUID } from 'node:crypto';
 
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { CareLink } from '@/domain/account/careLink';
+import { type CareLink, MAX_CARERS } from '@/domain/account/careLink';
 import type { CallableInput } from '@/domain/callables';
 import { Failure } from '@/domain/failure';
+import { withFormat } from '@/domain/serverFormat';
 import { type Caller, requireProven } from '@/functions/src/accounts/caller';
 import { deletedMarker } from '@/functions/src/accounts/markers';
 import { nameOf, profileRef } from '@/functions/src/accounts/profile';
 import { linkRef, readLink, readLinks } from '@/functions/src/carers/links';
-import { withFormat } from '@/functions/src/documents';
 import { invitationLetter } from '@/functions/src/mail/letters';
 import { giveBack, readAllowance, type Use } from '@/functions/src/rateLimits';
 import type { Server } from '@/functions/src/server';
-
-const MAX_CARERS = 10;
 
 function openInvitation(db: Firestore, link: CareLink, use: Use): Promise<void> {
   return db.runTransaction(async (transaction) => {
@@ -48,7 +46,7 @@ export async function invite(
   wearer: Caller,
   { email }: CallableInput<'inviteCarer'>,
 ): Promise<void> {
-  // Or someone who registered another's address could make themselves its carer in advance.
+  // Otherwise someone could register another's address and make themselves its carer in advance.
   requireProven(wearer);
   if (email === wearer.email) throw new Failure('inviteSelf');
 

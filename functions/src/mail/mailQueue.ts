@@ -1,15 +1,17 @@
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
-import { parseIfExists, withFormat } from '@/functions/src/documents';
+import { withFormat } from '@/domain/serverFormat';
+import { HOUR_MS, SECOND_MS } from '@/domain/time/durations';
+import { parseIfExists } from '@/functions/src/documents';
 import type { Mail } from '@/functions/src/mail/mailer';
 import type { Server } from '@/functions/src/server';
 import { serverPaths } from '@/functions/src/serverPaths';
 
 const GIVE_UP_AFTER_MS = 6 * HOUR_MS;
+export const SEND_LIMIT_SECONDS = 60;
 // As long as the function may run, so that only a dead run's claim ever lapses.
-const CLAIM_MS = MINUTE_MS;
+const CLAIM_MS = SEND_LIMIT_SECONDS * SECOND_MS;
 
 const queuedMailSchema = z.object({
   wearerId: z.string(),

@@ -3,7 +3,7 @@ import { disableNetwork } from 'firebase/firestore';
 
 import { until } from '@/dev/phone/until';
 import { giveAlerts, unreadOn } from '@/tests/support/family';
-import { aCarerOf, aWearer, onServer, type UserPhone } from '@/tests/support/phones';
+import { aCarerOf, aWearer, onServer, reconnect, type UserPhone } from '@/tests/support/phones';
 import { eventually } from '@/tests/support/server/eventually';
 
 let wearer: UserPhone;
@@ -32,8 +32,7 @@ test('an alert read offline is marked on the server later, even after a restart'
   carer.account().inbox.markRead(unreadOn(carer));
   await carer.settle();
   await carer.restart();
-  carer.network.goOnline();
-  await carer.settle();
+  await reconnect(carer);
 
   expect(await onServer(carer, 'alerts')).toMatchObject([{ read: true }]);
 });
@@ -44,8 +43,7 @@ test('the wearer’s own alert, read before it was uploaded, ends up read on the
   await wearer.settle();
 
   wearer.account().inbox.markAllRead();
-  wearer.network.goOnline();
-  await wearer.settle();
+  await reconnect(wearer);
 
   expect(await onServer(wearer, 'alerts')).toMatchObject([{ read: true }]);
 });

@@ -1,7 +1,7 @@
 import { until } from '@/dev/phone/until';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { notificationOn, textOnDisk, unreadOn } from '@/tests/support/family';
-import { aCarerOf, aWearer, type UserPhone } from '@/tests/support/phones';
+import { aCarerOf, aWearer, reconnect, type UserPhone } from '@/tests/support/phones';
 import { admin } from '@/tests/support/server/admin';
 
 function bodiesShownOn(phone: UserPhone) {
@@ -25,8 +25,7 @@ describe('an offline wearer', () => {
   });
 
   test('is not notified again when the Alert comes back from the server', async () => {
-    wearer.network.goOnline();
-    await wearer.settle();
+    await reconnect(wearer);
 
     await wearer.run().services.background.runTask();
 

@@ -98,7 +98,7 @@ describe('the app asks to stay awake', () => {
 
     wearer.foreground.goToBackground();
 
-    expect(wearer.run().services.background.staysAwake()).toBe(true);
+    expect(wearer.run().services.background.isKeptAwake()).toBe(true);
   });
 
   test('no longer once it is unpaired', async () => {
@@ -107,7 +107,7 @@ describe('the app asks to stay awake', () => {
     await wearer.account().settings.removeDevice();
     await wearer.clock.advance(0);
 
-    expect(wearer.run().services.background.staysAwake()).toBe(false);
+    expect(wearer.run().services.background.isKeptAwake()).toBe(false);
   });
 
   test('when it is first opened after a background launch', async () => {
@@ -117,7 +117,7 @@ describe('the app asks to stay awake', () => {
 
     wearer.foreground.comeToFront();
 
-    expect(wearer.run().services.background.staysAwake()).toBe(true);
+    expect(wearer.run().services.background.isKeptAwake()).toBe(true);
   });
 });
 

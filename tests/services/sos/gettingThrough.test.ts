@@ -1,8 +1,8 @@
-import { startProxy } from '@/dev/proxy';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import { timesTold } from '@/tests/services/sos/timesTold';
 import { ANN, callForHelp, notificationOn } from '@/tests/support/family';
-import { aCarerOf, aWearer, onServer, phoneOf, TEST_SERVER } from '@/tests/support/phones';
+import { aFaultyRoute } from '@/tests/support/faultyRoute';
+import { aCarerOf, aWearer, onServer, phoneOf } from '@/tests/support/phones';
 import { admin } from '@/tests/support/server/admin';
 
 async function aFamily(options?: Parameters<typeof aWearer>[0]) {
@@ -109,21 +109,17 @@ describe('a carer is told exactly once', () => {
 });
 
 test('while sign-in is being restored the composer opens, and the carer is told afterwards', async () => {
-  const auth = await startProxy({ targetPort: TEST_SERVER.authPort, roundTripMs: 0 });
-  try {
-    const { wearer, carer } = await aFamily({ server: { ...TEST_SERVER, authPort: auth.port } });
-    auth.goSilent();
-    await wearer.restart();
+  const { proxy, server } = await aFaultyRoute('authPort');
+  const { wearer, carer } = await aFamily({ server });
+  proxy.goSilent();
+  await wearer.restart();
 
-    await callForHelp(wearer);
+  await callForHelp(wearer);
 
-    expect(wearer.sms.opened).toMatchObject([{ phones: [ANN.phone] }]);
-    auth.recover();
-    auth.hangUp();
-    expect(await timesTold(carer, wearer)).toBe(1);
-  } finally {
-    await auth.close();
-  }
+  expect(wearer.sms.opened).toMatchObject([{ phones: [ANN.phone] }]);
+  proxy.recover();
+  proxy.hangUp();
+  expect(await timesTold(carer, wearer)).toBe(1);
 });
 
 test('a cancelled countdown tells nobody', async () => {

@@ -2,9 +2,9 @@ import { sortBy } from 'es-toolkit/array';
 
 import { type Metric, METRICS } from '@/domain/metrics';
 import { paths } from '@/domain/paths';
-import { isReading, type Reading, rowSchema } from '@/domain/reading';
 import { type DaySummary, daySummarySchema, tallyFor } from '@/domain/readings/daySummary';
 import { type LatestReadings, latestSchema } from '@/domain/readings/latest';
+import { isReading, type Reading, rowSchema } from '@/domain/readings/reading';
 import { holdsAllReadings, readingsOnScreen } from '@/domain/readings/readingsOnScreen';
 import type { Counts } from '@/domain/readings/tally';
 import { daysIn } from '@/domain/time/period';
@@ -48,9 +48,9 @@ export async function heldOnScreen(phone: UserPhone): Promise<Holdings> {
 
   async function rowsOf(metric: Metric) {
     if (!isOnline || days.every((day) => holdsAllReadings(day, metric))) {
-      return readingsOnScreen(days, metric, undefined);
+      return readingsOnScreen(days, metric);
     }
-    const page = { metric, days: DAYS, count: 1000, after: undefined };
+    const page = { metric, days: DAYS, count: 1000 };
     const fetched = { at: phone.clock.now(), readings: await queries.readings(userId, page) };
     return readingsOnScreen(days, metric, fetched);
   }

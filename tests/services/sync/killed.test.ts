@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/domain/time/durations';
+import { cutShort, deleteRow, receive, reopen } from '@/tests/services/sync/actions';
 import { eachOnce, valuesOnScreen, valuesOnServer } from '@/tests/services/sync/holdings';
-import { cutShort, deleteRow, receive, reconnect, reopen } from '@/tests/services/sync/steps';
-import { aWearer, onServer, type UserPhone } from '@/tests/support/phones';
+import { aWearer, onServer, reconnect, type UserPhone } from '@/tests/support/phones';
 
 type Step = (phone: UserPhone) => Promise<void>;
 

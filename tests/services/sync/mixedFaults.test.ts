@@ -3,18 +3,18 @@ import * as fc from 'fast-check';
 import type { NetworkProxy } from '@/dev/proxy';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import { REQUEST_LIMIT_MS } from '@/services/backend/request';
-import { heldOnScreen, heldOnServer } from '@/tests/services/sync/holdings';
-import { createRecount, linesOf, type Recount } from '@/tests/services/sync/recount';
-import { type Frame, type Move, sequences } from '@/tests/services/sync/sequences';
 import {
-  aFaultyRoute,
   aSecondPhone,
   cutShort,
   reopen,
   settleAll,
   signInAgain,
   unsentCount,
-} from '@/tests/services/sync/steps';
+} from '@/tests/services/sync/actions';
+import { heldOnScreen, heldOnServer } from '@/tests/services/sync/holdings';
+import { createRecount, linesOf, type Recount } from '@/tests/services/sync/recount';
+import { type Frame, type Move, sequences } from '@/tests/services/sync/sequences';
+import { aFaultyRoute } from '@/tests/support/faultyRoute';
 import { aWearer, type UserPhone } from '@/tests/support/phones';
 
 // For a deeper search: FAULT_SEQUENCES=300 npm test -- mixedFaults

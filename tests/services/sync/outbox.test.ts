@@ -1,24 +1,23 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import {
+  aWearerOnPorts,
+  deleteRow,
+  firstOnServer,
+  receive,
+  receiveAt,
+  reopen,
+  unsentCount,
+  warningsOn,
+} from '@/tests/services/sync/actions';
+import {
   eachOnce,
   heldOnScreen,
   publishedBy,
   valuesOnScreen,
   valuesOnServer,
 } from '@/tests/services/sync/holdings';
-import {
-  aFaultyRoute,
-  aWearerOnPorts,
-  deleteRow,
-  firstOnServer,
-  receive,
-  receiveAt,
-  reconnect,
-  reopen,
-  unsentCount,
-  warningsOn,
-} from '@/tests/services/sync/steps';
-import { aWearer, onServer, type UserPhone } from '@/tests/support/phones';
+import { aFaultyRoute } from '@/tests/support/faultyRoute';
+import { aWearer, onServer, reconnect, type UserPhone } from '@/tests/support/phones';
 import { eventually } from '@/tests/support/server/eventually';
 import { aReading, NOON } from '@/tests/support/server/records';
 

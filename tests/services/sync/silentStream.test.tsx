@@ -1,6 +1,7 @@
 // Runs on Firestore's React Native build. Under Node a new stream would reuse the dead connection.
 import { SECOND_MS } from '@/domain/time/durations';
-import { aFaultyRoute, aWearerOnPorts, firstOnServer } from '@/tests/services/sync/steps';
+import { aWearerOnPorts, firstOnServer } from '@/tests/services/sync/actions';
+import { aFaultyRoute } from '@/tests/support/faultyRoute';
 import { onServer } from '@/tests/support/phones';
 
 test('an alert that is lost on a silent connection goes out on a new one after 15 s', async () => {

@@ -1,19 +1,18 @@
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import {
+  aSecondPhone,
+  deleteRow,
+  receive,
+  receiveAt,
+  settleAll,
+} from '@/tests/services/sync/actions';
+import {
   eachOnce,
   publishedBy,
   valuesOnScreen,
   valuesOnServer,
 } from '@/tests/services/sync/holdings';
-import {
-  aSecondPhone,
-  deleteRow,
-  receive,
-  receiveAt,
-  reconnect,
-  settleAll,
-} from '@/tests/services/sync/steps';
-import { aWearer, phoneOf } from '@/tests/support/phones';
+import { aWearer, phoneOf, reconnect } from '@/tests/support/phones';
 import { NOON } from '@/tests/support/server/records';
 
 async function twoPhonesAfter(...heartRates: number[]) {

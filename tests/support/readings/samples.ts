@@ -1,6 +1,6 @@
 import { ianaZone } from '@/dev/standIns/ianaZone';
-import type { Reading } from '@/domain/reading';
 import { amendSummary, type DaySummary, emptySummary } from '@/domain/readings/daySummary';
+import type { Reading } from '@/domain/readings/reading';
 import type { Day } from '@/domain/time/day';
 import { SECOND_MS } from '@/domain/time/durations';
 import { aReading, NOON } from '@/tests/support/server/records';

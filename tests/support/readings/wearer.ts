@@ -44,7 +44,7 @@ export async function onPhone(phone: SimulatedPhone, metric: Metric) {
   await phone.clock.advance(0);
   const { readings } = phone.account();
   const days = await readings.storedDays(readings.daysWithReadings());
-  return readingsOnScreen(days, metric, undefined).reverse();
+  return readingsOnScreen(days, metric).reverse();
 }
 
 /** Starts Measure Now, and gives a way to see how far it has come. */

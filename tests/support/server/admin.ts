@@ -14,10 +14,11 @@ import {
 
 import { type CareLink, careLinkKey } from '@/domain/account/careLink';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/domain/account/user';
-import { paths, SERVER_FORMAT } from '@/domain/paths';
+import { paths } from '@/domain/paths';
+import { withFormat } from '@/domain/serverFormat';
 import { post } from '@/tests/support/server/emulatorApi';
 import { EMULATORS, PROJECT_ID, urlOf } from '@/tests/support/server/emulators';
-import { type Account, createLogin } from '@/tests/support/server/logins';
+import { type TestUser, createLogin } from '@/tests/support/server/logins';
 
 /** Seeds and inspects a project's Firestore with the rules off. Its writes fire triggers. */
 export function createAdmin(projectId: string) {
@@ -30,7 +31,7 @@ export function createAdmin(projectId: string) {
   function write(documents: Record<string, object>): Promise<void> {
     const batch = writeBatch(db);
     for (const [path, fields] of Object.entries(documents)) {
-      batch.set(doc(db, path), { format: SERVER_FORMAT, ...fields });
+      batch.set(doc(db, path), withFormat(fields));
     }
     return batch.commit();
   }
@@ -45,9 +46,9 @@ export function createAdmin(projectId: string) {
 
   /** A login, proven unless told otherwise, with its profile. */
   async function createAccount(
-    login?: Partial<Omit<Account, 'id'>>,
+    login?: Partial<Omit<TestUser, 'id'>>,
     preferences?: Partial<Preferences>,
-  ): Promise<Account> {
+  ): Promise<TestUser> {
     const account = await createLogin(login);
     const { id, email, name: displayName } = account;
     const profile = { id, email, displayName, createdAt: Date.now() };
@@ -57,7 +58,7 @@ export function createAdmin(projectId: string) {
     return account;
   }
 
-  function link(wearer: Account, carer: Account, state: CareLink['state'] = 'accepted') {
+  function link(wearer: TestUser, carer: TestUser, state: CareLink['state'] = 'accepted') {
     const careLink: CareLink = {
       id: randomUUID(),
       wearerId: wearer.id,

@@ -5,7 +5,7 @@ import { EMULATORS, PROJECT_ID, urlOf } from '@/tests/support/server/emulators';
 
 const API = `${urlOf(EMULATORS.auth)}/identitytoolkit.googleapis.com/v1`;
 
-export interface Account {
+export interface TestUser {
   id: string;
   name: string;
   email: string;
@@ -24,7 +24,7 @@ export async function createLogin({
   email = freshEmail(),
   password = 'correct horse',
   isProven = true,
-}: Partial<Omit<Account, 'id'>> = {}): Promise<Account> {
+}: Partial<Omit<TestUser, 'id'>> = {}): Promise<TestUser> {
   const login = { email, password, emailVerified: isProven };
   const { localId } = await post<{ localId: string }>(
     `${API}/projects/${PROJECT_ID}/accounts`,
@@ -43,7 +43,7 @@ async function signIn(method: string, credentials: object): Promise<string> {
   return (await post<{ idToken: string }>(`${API}/accounts:${method}?key=demo`, body, {})).idToken;
 }
 
-export function idTokenByPassword({ email, password }: Account): Promise<string> {
+export function idTokenByPassword({ email, password }: TestUser): Promise<string> {
   return signIn('signInWithPassword', { email, password });
 }
 

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { OutOfRangeAlert } from '@/domain/alerts/alert';
 import { alertFor } from '@/domain/alerts/outOfRange';
-import type { Reading } from '@/domain/reading';
 import type { Latest } from '@/domain/readings/latest';
+import type { Reading } from '@/domain/readings/reading';
 import { COUNTDOWN_SECONDS, type SosEvent } from '@/domain/sos/sosEvent';
 import { HOUR_MS, SECOND_MS } from '@/domain/time/durations';
 

@@ -4,8 +4,8 @@ import { readFileSync } from 'node:fs';
 
 import { until } from '@/dev/phone/until';
 import { MINUTE_MS } from '@/domain/time/durations';
+import { receiveAt, reopen, unsentCount, warningsOn } from '@/tests/services/sync/actions';
 import { eachOnce, valuesOnScreen } from '@/tests/services/sync/holdings';
-import { receiveAt, reopen, unsentCount, warningsOn } from '@/tests/services/sync/steps';
 import { phoneOf, type UserPhone } from '@/tests/support/phones';
 import { admin } from '@/tests/support/server/admin';
 import { post } from '@/tests/support/server/emulatorApi';

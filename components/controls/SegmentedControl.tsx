@@ -8,7 +8,7 @@ import { useColors } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
 import { FIXED_TEXT_MAX_SCALE } from '@/theme/typography';
 
-export function RangeSwitch<Value extends string>({
+export function SegmentedControl<Value extends string>({
   label,
   options,
   value,

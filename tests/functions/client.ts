@@ -2,13 +2,13 @@ import type { CallableName, CallableOutput } from '@/domain/callables';
 import { paths } from '@/domain/paths';
 import { post } from '@/tests/support/server/emulatorApi';
 import { EMULATORS, PROJECT_ID, urlOf } from '@/tests/support/server/emulators';
-import { type Account, idTokenByPassword } from '@/tests/support/server/logins';
+import { type TestUser, idTokenByPassword } from '@/tests/support/server/logins';
 
 const FUNCTIONS = `${urlOf(EMULATORS.functions)}/${PROJECT_ID}/us-central1`;
 const DOCUMENTS = `${urlOf(EMULATORS.firestore)}/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
 
 /** Reaches the running functions and rules with one ID token, which it never refreshes. */
-export function phoneWith(idToken?: string) {
+export function clientWith(idToken?: string) {
   const headers: Record<string, string> = idToken ? { Authorization: `Bearer ${idToken}` } : {};
   return {
     async call<Name extends CallableName>(name: Name, data: unknown) {
@@ -33,6 +33,6 @@ export function phoneWith(idToken?: string) {
   };
 }
 
-export async function phoneOf(account: Account) {
-  return phoneWith(await idTokenByPassword(account));
+export async function clientOf(account: TestUser) {
+  return clientWith(await idTokenByPassword(account));
 }

@@ -1,24 +1,19 @@
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 
 import { until } from '@/dev/phone/until';
-import { type NetworkProxy, startProxy } from '@/dev/proxy';
 import type { Metric } from '@/domain/metrics';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import { heldOnScreen, publishedBy } from '@/tests/services/sync/holdings';
-import { aPhone, onServer, phoneOf, TEST_SERVER, type UserPhone } from '@/tests/support/phones';
+import {
+  aPhone,
+  onServer,
+  phoneOf,
+  reconnect,
+  TEST_SERVER,
+  type UserPhone,
+} from '@/tests/support/phones';
 import { admin } from '@/tests/support/server/admin';
 import { eventually } from '@/tests/support/server/eventually';
-
-const proxies: NetworkProxy[] = [];
-
-afterAll(() => Promise.all(proxies.map((proxy) => proxy.close())));
-
-/** A phone that is given `server` reaches Firestore through `proxy`. */
-export async function aFaultyRoute() {
-  const proxy = await startProxy({ targetPort: TEST_SERVER.firestorePort, roundTripMs: 0 });
-  proxies.push(proxy);
-  return { proxy, server: { ...TEST_SERVER, firestorePort: proxy.port } };
-}
 
 /** Readings can reach Firestore by one port, and alerts and listeners by another. */
 export async function aWearerOnPorts({
@@ -65,11 +60,6 @@ export async function deleteRow(phone: UserPhone, value: number) {
   const reading = (await heldOnScreen(phone)).readings.find((row) => row.value === value);
   if (!reading) throw new Error(`No row shows ${value}.`);
   await phone.account().readings.remove(reading);
-}
-
-export async function reconnect(phone: UserPhone) {
-  phone.network.goOnline();
-  await phone.settle();
 }
 
 /** Each phone uploads, and then hears what the others have published. */

@@ -15,14 +15,14 @@ function startOf({ createdAt, utcOffsetMin }: SosEvent): string {
   return describeMomentWithZone(createdAt, utcOffsetMin);
 }
 
-export function sosText(event: SosEvent, wearerName: string, now: number): string {
+export function sosAlertText(event: SosEvent, wearerName: string, now: number): string {
   const text = `${wearerName} needs help. ${CAUSES[event.cause]} at ${startOf(event)}.`;
   const delayMs = now - event.deadline;
   if (delayMs <= LATE_AFTER_MS) return text;
   return `${text} This SOS arrived ${formatMinutes(delayMs / MINUTE_MS)} late.`;
 }
 
-export function allClearText(event: SosEvent, wearerName: string): string {
+export function allClearAlertText(event: SosEvent, wearerName: string): string {
   return event.state === 'cancelled'
     ? `${wearerName} cancelled the SOS from ${startOf(event)}.`
     : `${wearerName} says they are OK after the SOS from ${startOf(event)}.`;

@@ -4,7 +4,7 @@ import { derivedId } from '@/domain/derivedId';
 import { isDaily, type Metric, metricSchema } from '@/domain/metrics';
 import { type Day, daySchema } from '@/domain/time/day';
 
-export const statusSchema = z.enum(['normal', 'low', 'high']);
+const statusSchema = z.enum(['normal', 'low', 'high']);
 export type Status = z.infer<typeof statusSchema>;
 
 const minutes = z.number().nonnegative();
@@ -60,7 +60,11 @@ export function tombstoneOf({ id, userId, day }: Reading): Tombstone {
 
 /** Derived, so that a frame that arrives twice is one Reading. */
 export function readingId(userId: string, metric: Metric, takenAt: number, day: Day): string {
-  return derivedId(userId, metric, isDaily(metric) ? day : takenAt);
+  return isDaily(metric) ? dailyReadingId(userId, metric, day) : derivedId(userId, metric, takenAt);
+}
+
+export function dailyReadingId(userId: string, metric: Metric, day: Day): string {
+  return derivedId(userId, metric, day);
 }
 
 /** Whether `reading` may be stored at an id that now holds `stored`. */
