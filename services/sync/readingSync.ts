@@ -11,7 +11,7 @@ import { onChangeOf } from '@/services/async/store';
 import type { DayStore } from '@/services/readings/dayStore';
 import type { LatestStore } from '@/services/readings/latestStore';
 import { publishLatest } from '@/services/sync/publishLatest';
-import { uploadReadings } from '@/services/sync/uploadReadings';
+import { createUploader } from '@/services/sync/uploader';
 
 // Carers read the exact time from `latest`. The Device's copy is not worth a write a minute.
 const DEVICE_SYNC_TIME_STEP_MS = 15 * MINUTE_MS;
@@ -34,6 +34,7 @@ export function startReadingSync(
   latest: LatestStore,
 ): ReadingSync {
   const { backend, clock, userId } = scope;
+  const upload = createUploader(scope);
   const loop = createRetryLoop(scope, syncAll);
   let isAnnouncementDue = false;
 
@@ -55,14 +56,14 @@ export function startReadingSync(
     const sent = before.queue;
     const deleted = Object.values(sent.deletes);
 
-    const { stored, batchCount } = await uploadReadings(scope, day, Object.values(sent.adds));
+    const { stored, writeCount } = await upload(day, Object.values(sent.adds));
     for (const reading of deleted) await backend.readings.remove(reading);
     const [published, summary] = await Promise.all([
       publishLatest(scope, settings.state.getState(), stored.filter(isReading), deleted),
       backend.queries.summary(userId, day),
     ]);
     // A write that this pass cannot account for may be a deletion on another phone.
-    const isAccountedFor = summary.revision === before.summary.revision + batchCount;
+    const isAccountedFor = summary.revision === before.summary.revision + writeCount;
     const tombstones = isAccountedFor ? [] : await backend.queries.tombstones(userId, day);
 
     const rows = [...stored, ...tombstones];

@@ -1,5 +1,7 @@
-import { keyBy, without } from 'es-toolkit/array';
-import { omit, pick } from 'es-toolkit/object';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { without } from 'es-toolkit/array/without';
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
 import { z } from 'zod';
 
 import { isFailure } from '@/domain/failure';

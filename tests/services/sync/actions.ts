@@ -29,7 +29,7 @@ export async function aWearerOnPorts({
   return { ...phone, user };
 }
 
-export function firstOnServer(phone: UserPhone, collection: 'readings' | 'alerts') {
+export function firstOnServer(phone: UserPhone, collection: 'readings' | 'alerts' | 'sosEvents') {
   return eventually(collection, async () => (await onServer(phone, collection))[0]);
 }
 

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit/math/range';
+
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import {
   aWearerOnPorts,
@@ -62,6 +64,23 @@ describe('offline', () => {
     expect(await onServer(phone, 'devices')).toMatchObject([{ lastSyncAt: syncedAt }]);
     expect(await publishedBy(phone)).toMatchObject({ lastSyncAt: syncedAt });
   });
+});
+
+test('a backlog that timed out goes up in small batches, for a slow line', async () => {
+  const { proxy } = await aFaultyRoute();
+  const phone = await aWearerOnPorts({ readingsPort: proxy.port });
+  phone.network.goOffline();
+  await receive(phone, 'hr', ...range(60, 100));
+  proxy.goSilent();
+  phone.network.goOnline();
+  await proxy.nextLoss();
+  proxy.recover();
+
+  await phone.clock.advance(15 * SECOND_MS);
+  await phone.settle();
+
+  expect(await onServer(phone, 'readings')).toHaveLength(40);
+  expect(await onServer(phone, 'days')).toMatchObject([{ revision: 2 }]);
 });
 
 describe('a lost acknowledgement', () => {
