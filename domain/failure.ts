@@ -58,3 +58,8 @@ export class Failure extends Error {
 export function isFailure(error: unknown, ...reasons: FailureReason[]): error is Failure {
   return error instanceof Failure && reasons.includes(error.reason);
 }
+
+/** A fault to report, as opposed to a refusal or an outage. */
+export function isUnexpected(error: unknown): boolean {
+  return Failure.from(error).reason === 'unexpected';
+}

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { Failure, isFailure } from '@/domain/failure';
+import { Failure, isUnexpected } from '@/domain/failure';
 import { useServices } from '@/hooks/useServices';
 
 /** Something the user asks for that takes a moment and can fail. */
@@ -17,7 +17,7 @@ export function useAction<Input = void, Result = void>(
   const { reportError } = useServices();
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (input: Input) => perform(input),
-    onError: (thrown) => isFailure(Failure.from(thrown), 'unexpected') && reportError(thrown),
+    onError: (thrown) => isUnexpected(thrown) && reportError(thrown),
   });
 
   return {

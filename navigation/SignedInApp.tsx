@@ -20,7 +20,8 @@ export function SignedInApp({ dialog }: { dialog: ReactElement }): ReactElement 
   return (
     <>
       <DialogsHiddenContext value={isSosShowing}>
-        <View aria-hidden={isSosShowing} style={StyleSheet.absoluteFill}>
+        {/* Not collapsable, or hiding it would detach and reattach every native screen. */}
+        <View collapsable={false} aria-hidden={isSosShowing} style={StyleSheet.absoluteFill}>
           <CrashBoundary>
             <Screens />
           </CrashBoundary>

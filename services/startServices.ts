@@ -1,36 +1,23 @@
-import { Failure } from '@/domain/failure';
 import { createSession, type Session } from '@/services/account/session';
+import { NOT_LISTENING, runBackgroundTask } from '@/services/backgroundTask';
 import type { NotificationPress } from '@/services/ports/notifier';
 import type { Services } from '@/services/ports/services';
 import { SOS_NOTIFICATION_ID } from '@/services/sos/countdown';
 
 /** Starts everything but the screens. A background launch runs this and nothing more. */
 export function startServices(services: Services): Session {
-  const { backend, background, foreground, network, notifier, push, reportError } = services;
+  const { backend, background, foreground, network, notifier, reportError } = services;
   const session = createSession(services);
 
-  async function catchUpWithAlerts(userId: string): Promise<void> {
-    try {
-      await push.catchUp(userId);
-    } catch (error) {
-      // With the server out of reach, the next run of the task catches up instead.
-      if (!(error instanceof Failure)) reportError(error);
-    }
+  async function onBackgroundTask(): Promise<void> {
+    const account = await session.account();
+    if (account) await runBackgroundTask(services, account);
   }
 
-  async function runBackgroundTask(): Promise<void> {
-    const account = await session.account();
-    if (!account) return;
-    await Promise.all([account.wake(), catchUpWithAlerts(account.userId)]);
-    await account.bracelet.awaitHistory();
-    await account.flush();
-    if (foreground.isInFront() || background.isKeptAwake()) return;
-
-    // The phone ends the app when this returns, so nothing may be left under way.
-    await account.bracelet.connection.release();
-    await account.bracelet.idle();
-    await account.sos.idle();
-    await account.flush();
+  async function onFront(): Promise<void> {
+    await notifier.dismiss(NOT_LISTENING.id);
+    // A carer who opens the app for an SOS must not wait out Firestore's backoff.
+    if ((await session.account())?.following.getState().isCutOff) await backend.streams.restart();
   }
 
   async function onPress({ id, action }: NotificationPress): Promise<void> {
@@ -43,7 +30,8 @@ export function startServices(services: Services): Session {
 
   void session.restore();
   network.onChange((isOnline) => isOnline && backend.streams.restart().catch(reportError));
-  background.defineTask(runBackgroundTask);
+  foreground.onChange((isInFront) => isInFront && onFront().catch(reportError));
+  background.defineTask(onBackgroundTask);
   notifier.handlePresses(onPress);
   return session;
 }

@@ -29,6 +29,9 @@ export async function display(
       channelId: channel,
       // Installed by plugins/withNotifee.ts.
       smallIcon: 'notification_icon',
+      // Android would otherwise show last night's reading with no age.
+      showTimestamp: true,
+      timestamp: Date.now(),
       // Without this, a tap does not open the app.
       pressAction: { id: 'default' },
       ...(body && { style: { type: AndroidStyle.BIGTEXT, text: asPlainText(body) } }),

@@ -19,6 +19,14 @@ describe('on Android', () => {
     expect(shown[0]?.body).toBe('&lt;b&gt;Dad&lt;/b&gt; &amp; Mum<br>need help');
   });
 
+  test('a notification shows its age', async () => {
+    const { notifier, shown } = notifeeOnPhone('android');
+
+    await notifier.show(sos);
+
+    expect(shown[0]?.android?.showTimestamp).toBe(true);
+  });
+
   test('measurements stay off the lock screen', async () => {
     const { notifier, shown } = notifeeOnPhone('android');
     const SECRET = -1;

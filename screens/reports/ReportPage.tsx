@@ -17,7 +17,7 @@ import { SPANS } from '@/domain/time/period';
 import { usePeriod } from '@/hooks/readings/usePeriod';
 import { useShareReport } from '@/hooks/readings/useShareReport';
 import { useSummaries } from '@/hooks/readings/useSummaries';
-import { useWearerName } from '@/hooks/readings/useWearer';
+import { useIsOwn, useWearerName } from '@/hooks/readings/useWearer';
 import { EmptyPeriod } from '@/screens/readings/EmptyPeriod';
 import { Trend } from '@/screens/readings/Trend';
 import { Loaded } from '@/screens/status/Loaded';
@@ -36,6 +36,8 @@ export function ReportPage({
   const { period, setSpan, stepper } = usePeriod(wearerId, 'week');
   const loaded = useSummaries(wearerId, period);
   const share = useShareReport();
+  // Sharing writes a file, and followed readings stay off a carer's disk.
+  const canShare = useIsOwn(wearerId);
 
   const summaries = loaded.status === 'ready' ? loaded.data : [];
   const server = loaded.status === 'ready' ? loaded.server : undefined;
@@ -49,9 +51,8 @@ export function ReportPage({
           { label: 'Out of range', value: formatNumber(outOfRange) },
         ]}
       />
-      {server === 'awaited' ? (
-        <Loading label="Checking for more readings" />
-      ) : (
+      {server === 'awaited' && <Loading label="Checking for more readings" />}
+      {server !== 'awaited' && canShare && (
         <Button
           icon="share-outline"
           label="Share report"

@@ -1,4 +1,4 @@
-import { Failure } from '@/domain/failure';
+import { isUnexpected } from '@/domain/failure';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import type { Unsubscribe } from '@/services/async/signal';
 import type { Services } from '@/services/ports/services';
@@ -31,7 +31,7 @@ export function createRetryLoop(
       retryMs = FIRST_RETRY_MS;
     } catch (error) {
       if (stopper.signal.aborted) return;
-      if (!(error instanceof Failure)) reportError(error);
+      if (isUnexpected(error)) reportError(error);
       cancelRetry = clock.after(retryMs, run);
       retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
     }

@@ -22,6 +22,8 @@ const REASONS: Record<string, FailureReason> = {
   'functions/unavailable': 'unreachable',
   'functions/deadline-exceeded': 'timeout',
   'permission-denied': 'refused',
+  aborted: 'timeout',
+  'deadline-exceeded': 'timeout',
   unavailable: 'unreachable',
   unknown: 'unreachable',
 };

@@ -102,6 +102,12 @@ export async function openSos(
     };
   }
 
+  function add(event: SosEvent): void {
+    // iOS wakes the app for about 10 s, too briefly to find out that a stream has died.
+    if (!foreground.isInFront()) backend.streams.restartIfStalled().catch(scope.reportError);
+    void events.put(event);
+  }
+
   function start(trigger: Trigger): void {
     const earlier = unfinished();
     if (earlier && isCountingDown(earlier)) {
@@ -109,7 +115,7 @@ export async function openSos(
     } else {
       // The earlier one's text never opened, and this one's takes its place.
       if (earlier) void amend(earlier.id, { state: 'failed' });
-      void events.put(newEvent(randomUuid(), clock.now(), trigger));
+      add(newEvent(randomUuid(), clock.now(), trigger));
     }
     shownId.setState(unfinished()?.id);
     advance();
@@ -117,7 +123,7 @@ export async function openSos(
 
   function recordMissed(pressedAt: number, trigger: Trigger): void {
     const event = newEvent(derivedId('sos', userId, pressedAt), pressedAt, trigger);
-    void events.put({ ...event, state: 'failed', raisedAt: clock.now() });
+    add({ ...event, state: 'failed', raisedAt: clock.now() });
     ownAlerts.raiseMissedSos(event);
   }
 

@@ -16,6 +16,16 @@ beforeEach(async () => {
 describe('with no network', () => {
   beforeEach(() => wearer.network.goOffline());
 
+  test('a call that the phone cannot make is explained', async () => {
+    wearer.linking.setCanCall(false);
+    await callForHelp(wearer);
+    const app = showApp(wearer);
+
+    await app.press('Call Ann');
+
+    expect(await app.findByText('This phone could not start the call.')).toBeOnTheScreen();
+  });
+
   test('a short tap on SOS explains the button and starts nothing', async () => {
     const app = showApp(wearer);
 

@@ -81,3 +81,13 @@ test('the task, a resume and the timer at once make one measurement', async () =
 
   expect(requestTimes(wearer)).toEqual(['13:00']);
 });
+
+test('a task that has to let go of the bracelet asks once for the app to be opened', async () => {
+  const wearer = await aClosedApp(MINUTE_MS);
+  await wearer.restart();
+
+  await wearer.runTask();
+  await wearer.runTask();
+
+  expect(wearer.notifier.history).toMatchObject([{ title: 'Please open Wristward' }]);
+});

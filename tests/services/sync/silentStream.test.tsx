@@ -18,3 +18,20 @@ test('an alert that is lost on a silent connection goes out on a new one after 1
 
   expect(await firstOnServer(phone, 'alerts')).toMatchObject({ value: 130 });
 });
+
+test('an SOS in the background goes out at once, though the connection has died', async () => {
+  const { proxy } = await aFaultyRoute();
+  const phone = await aWearerOnPorts({ streamsPort: proxy.port });
+  phone.foreground.goToBackground();
+  proxy.goSilent();
+  phone.bracelet.sendBattery(50);
+  await proxy.nextLoss();
+  proxy.recover();
+
+  phone.bracelet.pressSos();
+
+  expect(await firstOnServer(phone, 'sosEvents')).toMatchObject({ cause: 'bracelet' });
+  // The server would wait out a countdown left running, and hold up other tests' triggers.
+  await phone.account().sos.cancel();
+  await phone.settle();
+});
