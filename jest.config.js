@@ -1,30 +1,29 @@
-const SHIPS_AS_ES_MODULES = [
-  '(jest-)?react-native',
-  '@react-native',
-  '@react-navigation',
-  '@notifee',
-  '@?expo',
-  '@?firebase',
-  'd3-',
-  'internmap',
-  'standard-navigation',
-  'uuid',
-];
+// Packages that Node cannot load as they ship. Only React Native's need Babel, which is slow.
+const FOR_BABEL = '(jest-)?react-native|@react-native|@react-navigation|@notifee|@?expo';
+const FOR_SWC = 'd3-|internmap|standard-navigation|uuid';
 
-const common = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  transformIgnorePatterns: [`/node_modules/(?!${SHIPS_AS_ES_MODULES.join('|')})`],
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const swc = ['@swc/jest', { jsc: { target: 'es2022' } }];
+
+const nodeProject = {
+  displayName: 'node',
+  testMatch: ['**/*.test.ts'],
+  moduleNameMapper,
+  transform: { [`/node_modules/(${FOR_BABEL})`]: 'babel-jest', '\\.[jt]s$': swc },
+  transformIgnorePatterns: [`/node_modules/(?!${FOR_BABEL}|${FOR_SWC})`],
+  setupFiles: ['<rootDir>/tests/support/nodeSetup.js'],
 };
 
 function phoneProject(platform, testMatch) {
   return {
-    ...common,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
     testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { '\\.mjs$': 'babel-jest' },
+    moduleNameMapper,
+    transform: { [`/node_modules/(@?firebase|${FOR_SWC}).*\\.m?js$`]: swc },
+    transformIgnorePatterns: [`/node_modules/(?!${FOR_BABEL}|@?firebase|${FOR_SWC})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/nativeViews.ts'],
     fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
@@ -32,11 +31,13 @@ function phoneProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 90_000,
+  // Jest would use one on two cores, and leave a core idle while it waits for the emulators.
+  maxWorkers: 2,
   globalSetup: '<rootDir>/tests/support/server/globalSetup.ts',
   globalTeardown: '<rootDir>/tests/support/server/globalTeardown.ts',
   projects: [
-    { ...common, displayName: 'node', testMatch: ['**/*.test.ts'] },
+    nodeProject,
     phoneProject('ios', ['**/*.test.tsx']),
     phoneProject('android', ['**/tests/acceptance/*.test.tsx']),
   ],

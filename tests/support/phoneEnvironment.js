@@ -3,17 +3,10 @@ const { Agent } = require('node:http');
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const NodeXmlHttpRequest = require('xhr2');
 
+const { isLoopback, loopbackFetch } = require('./loopbackFetch');
+
 // Reusing a socket that the emulator has closed makes Firestore back off for seconds.
 NodeXmlHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
-
-// After a transport error the Firebase SDK probes an outside address.
-function isLoopback(url) {
-  return URL.canParse(url) && new URL(url).hostname === '127.0.0.1';
-}
-
-function loopbackFetch(url, options) {
-  return isLoopback(url) ? fetch(url, options) : Promise.reject(new TypeError(`Refused: ${url}`));
-}
 
 class LoopbackXmlHttpRequest extends NodeXmlHttpRequest {
   open(method, url, ...rest) {

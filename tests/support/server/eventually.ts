@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 
 const POLL_MS = 100;
 const MAX_POLLS = 450;
