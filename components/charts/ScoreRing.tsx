@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ReactElement, ReactNode } from 'react';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { Circle, G } from 'react-native-svg';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import * as fc from 'fast-check';
 
 import { nearestPoint, splitAtGaps, thin, valueDomain } from '@/components/charts/geometry';

@@ -1,4 +1,6 @@
-import { groupBy, maxBy, minBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
 
 export interface ChartPoint {
   x: number;

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { createFlag } from '@/dev/standIns/flag';
 import { type Characteristic, GATT } from '@/domain/bracelet/gatt';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { GenericDevice } from '@/dev/bracelet/device';
 import { type Frame, lineOf, sendInPackets } from '@/dev/bracelet/uart';

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import type { GenericDevice } from '@/dev/bracelet/device';
 import type { SimulatedRadio } from '@/dev/bracelet/radio';

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { type ReactElement, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 

@@ -1,4 +1,5 @@
-import { sortBy, uniq } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { v4 as uuidV4 } from 'uuid';
 
 import { createGenericDevice, type GenericDevice } from '@/dev/bracelet/device';

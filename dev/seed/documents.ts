@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { BRACELET } from '@/dev/bracelet/bracelet';
 import { type DevLogin, LOGINS } from '@/dev/logins';

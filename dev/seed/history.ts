@@ -1,5 +1,6 @@
-import { sortBy, uniqBy } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { range } from 'es-toolkit/math/range';
 
 import { LAST_MINUTE, ordinaryDay, type DayValue } from '@/dev/seed/ordinaryDay';
 import { DEFAULT_PREFERENCES } from '@/domain/account/user';

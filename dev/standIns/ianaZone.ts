@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { MINUTE_MS } from '@/domain/time/durations';
 import type { Zone } from '@/domain/time/wallClock';

@@ -1,4 +1,5 @@
-import { clamp, median } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
+import { median } from 'es-toolkit/math/median';
 
 import type { Reading } from '@/domain/readings/reading';
 import type { Day } from '@/domain/time/day';

@@ -1,4 +1,5 @@
-import { mean, sumBy } from 'es-toolkit/math';
+import { mean } from 'es-toolkit/math/mean';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { type DaySummary, tallyFor } from '@/domain/readings/daySummary';
 import { valuesSeen } from '@/domain/readings/tally';

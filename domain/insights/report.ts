@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Units } from '@/domain/account/user';
 import { type Figures, figuresByDay, figuresOf } from '@/domain/insights/figures';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Metric } from '@/domain/metrics';
 import type { LatestReadings } from '@/domain/readings/latest';

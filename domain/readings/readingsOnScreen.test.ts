@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit/array';
+import { keyBy } from 'es-toolkit/array/keyBy';
 
 import { amendSummary } from '@/domain/readings/daySummary';
 import { type Reading, type Row, tombstoneOf } from '@/domain/readings/reading';

@@ -1,5 +1,5 @@
-import { keyBy } from 'es-toolkit/array';
-import { omit } from 'es-toolkit/object';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
 
 import {

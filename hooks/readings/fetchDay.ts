@@ -1,4 +1,5 @@
-import { keyBy, uniqBy } from 'es-toolkit/array';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Metric } from '@/domain/metrics';
 import type { Reading } from '@/domain/readings/reading';

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { createStore } from 'zustand/vanilla';
 
 import { acceptedWearerIds, type CareLink } from '@/domain/account/careLink';

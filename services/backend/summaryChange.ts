@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { deleteField, increment } from 'firebase/firestore/lite';
 
 import { isDaily } from '@/domain/metrics';

@@ -1,5 +1,5 @@
-import { omit } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { omit } from 'es-toolkit/object/omit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
 import { type DaySummary, daySummarySchema } from '@/domain/readings/daySummary';

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import type { DaySummary } from '@/domain/readings/daySummary';
 import { dailyReadingId, type Reading } from '@/domain/readings/reading';

@@ -1,5 +1,7 @@
 import { within } from '@testing-library/react-native';
-import { meanBy, range, round } from 'es-toolkit/math';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { range } from 'es-toolkit/math/range';
+import { round } from 'es-toolkit/math/round';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import { ANN, BOB } from '@/tests/support/family';

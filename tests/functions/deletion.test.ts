@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { keyBy } from 'es-toolkit/array';
+import { keyBy } from 'es-toolkit/array/keyBy';
 
 import { paths } from '@/domain/paths';
 import { requireAccount } from '@/functions/src/accounts/caller';

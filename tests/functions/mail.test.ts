@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { createSmtpMailer } from '@/functions/src/mail/mailer';

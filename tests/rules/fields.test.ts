@@ -1,4 +1,4 @@
-import { filterAsync } from 'es-toolkit/array';
+import { filterAsync } from 'es-toolkit/array/filterAsync';
 
 import { INTERVALS_MIN } from '@/domain/schedule';
 import { canCreate } from '@/tests/rules/ownerWrites';

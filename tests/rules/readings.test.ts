@@ -1,5 +1,5 @@
 import { assertFails } from '@firebase/rules-unit-testing';
-import { filterAsync } from 'es-toolkit/array';
+import { filterAsync } from 'es-toolkit/array/filterAsync';
 import { doc, type Firestore, setDoc, writeBatch } from 'firebase/firestore/lite';
 
 import { isDaily, METRIC_FACTS, METRICS } from '@/domain/metrics';

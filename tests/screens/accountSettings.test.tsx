@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { ANN, BOB, callForHelp } from '@/tests/support/family';
 import { aWearer, onServer, reconnect, type UserPhone } from '@/tests/support/phones';

@@ -1,5 +1,5 @@
 import { fireEvent } from '@testing-library/react-native';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { disableNetwork } from 'firebase/firestore';
 import { FlatList } from 'react-native';
 

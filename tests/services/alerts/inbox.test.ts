@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { disableNetwork } from 'firebase/firestore';
 
 import { until } from '@/dev/phone/until';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@/domain/time/durations';
 import { aWearer, onServer, type UserPhone } from '@/tests/support/phones';

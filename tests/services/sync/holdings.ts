@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { type Metric, METRICS } from '@/domain/metrics';
 import { paths } from '@/domain/paths';

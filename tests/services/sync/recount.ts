@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 import { isDaily, METRICS } from '@/domain/metrics';
 import { tallyFor } from '@/domain/readings/daySummary';
