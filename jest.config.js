@@ -1,6 +1,6 @@
 // Packages that Node cannot load as they ship. Only React Native's need Babel, which is slow.
-const FOR_BABEL = '(jest-)?react-native|@react-native|@react-navigation|@notifee|@?expo';
-const FOR_SWC = 'd3-|internmap|standard-navigation|uuid';
+const FOR_BABEL = '(jest-)?react-native|@react-native|@notifee|@?expo';
+const FOR_SWC = '@react-navigation|d3-|internmap|standard-navigation|uuid';
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const swc = ['@swc/jest', { jsc: { target: 'es2022' } }];

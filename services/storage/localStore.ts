@@ -12,6 +12,8 @@ const PHONE_FORMAT = 1;
 const SET_ASIDE = 'setAside/';
 const REWRITE_MS = 10 * SECOND_MS;
 
+const envelopeSchema = z.object({ format: z.literal(PHONE_FORMAT), value: z.unknown() });
+
 export interface Stored<Value> extends Store<Value> {
   /** Takes effect at once, so a full disk stops no alert. Resolves after the write was tried. */
   set(value: Value): Promise<void>;
@@ -106,8 +108,7 @@ export function createLocalStore(
   async function read<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
     const content = await storage.getItem(prefix + name);
     if (content === null) return undefined;
-    const stored = z.object({ format: z.literal(PHONE_FORMAT), value: z.unknown() });
-    const parsed = schema.safeParse(stored.safeParse(parseJson(content)).data?.value);
+    const parsed = schema.safeParse(envelopeSchema.safeParse(parseJson(content)).data?.value);
     if (parsed.success) return parsed.data;
 
     await setAside(`${name}/${clock.now()}`, content);
