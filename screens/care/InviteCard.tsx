@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { FormField } from '@/components/forms/FormField';
 import { Card } from '@/components/layout/Card';
@@ -11,12 +11,19 @@ import { EMAIL_FIELD } from '@/screens/forms/fieldKinds';
 import { SubmitButton } from '@/screens/forms/SubmitButton';
 import { showToast } from '@/stores/toast';
 
-export function InviteCard(): ReactElement {
-  const invite = useCareCall('inviteCarer');
-  const { control, handleSubmit, reset } = useForm({
+export type InviteForm = UseFormReturn<{ email: string }>;
+
+/** Held by the screen, so that a half-typed address outlasts a switch of section. */
+export function useInviteForm(): InviteForm {
+  return useForm({
     resolver: zodResolver(callableInputs.inviteCarer),
     defaultValues: { email: '' },
   });
+}
+
+export function InviteCard({ form }: { form: InviteForm }): ReactElement {
+  const { control, handleSubmit, reset } = form;
+  const invite = useCareCall('inviteCarer');
 
   function onInvited(): void {
     reset();

@@ -10,10 +10,10 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Row } from '@/components/layout/Row';
 import type { CareLink } from '@/domain/account/careLink';
 import { useCareCall, useMyCarers } from '@/hooks/account/useCare';
-import { InviteCard } from '@/screens/care/InviteCard';
+import { InviteCard, type InviteForm } from '@/screens/care/InviteCard';
 import { CutOffNotice } from '@/screens/status/CutOffNotice';
 
-export function MyCarers(): ReactElement {
+export function MyCarers({ inviteForm }: { inviteForm: InviteForm }): ReactElement {
   const { items: links, isCutOff } = useMyCarers();
 
   return (
@@ -23,7 +23,7 @@ export function MyCarers(): ReactElement {
       {links?.map((link) => (
         <CarerCard key={link.carerEmail} link={link} />
       ))}
-      <InviteCard />
+      <InviteCard form={inviteForm} />
     </>
   );
 }

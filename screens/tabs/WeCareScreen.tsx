@@ -7,6 +7,7 @@ import { Card } from '@/components/layout/Card';
 import { Page } from '@/components/layout/Page';
 import { useLogin } from '@/hooks/useSession';
 import { useStackNavigation } from '@/navigation/routes';
+import { useInviteForm } from '@/screens/care/InviteCard';
 import { MyCarers } from '@/screens/care/MyCarers';
 import { PeopleIFollow } from '@/screens/care/PeopleIFollow';
 import { AccountHeader } from '@/screens/tabs/AccountHeader';
@@ -20,6 +21,7 @@ export function WeCareScreen(): ReactElement {
   const navigation = useStackNavigation();
   const { email, isProven } = useLogin();
   const [section, setSection] = useState('following');
+  const inviteForm = useInviteForm();
   const header = <AccountHeader title="WeCare" />;
 
   if (!isProven) {
@@ -50,7 +52,7 @@ export function WeCareScreen(): ReactElement {
         />
       }
     >
-      {section === 'carers' ? <MyCarers /> : <PeopleIFollow />}
+      {section === 'carers' ? <MyCarers inviteForm={inviteForm} /> : <PeopleIFollow />}
     </Page>
   );
 }

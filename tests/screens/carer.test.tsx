@@ -23,6 +23,18 @@ describe('WeCare', () => {
     expect(await app.findByText('You follow nobody yet')).toBeOnTheScreen();
   });
 
+  test('a half-typed invitation outlasts a look at the other section', async () => {
+    const app = showApp(await aWearer());
+    await app.press('WeCare', 'tab');
+    await app.press('My carers', 'radio');
+    await app.type('Their email', 'clara@');
+
+    await app.press('People I follow', 'radio');
+    await app.press('My carers', 'radio');
+
+    expect(await app.findByDisplayValue('clara@')).toBeOnTheScreen();
+  });
+
   test('a carer can stop following', async () => {
     const app = showApp(await aCarerOf(await aWearer()));
     await app.press('Walter');
