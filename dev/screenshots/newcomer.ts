@@ -35,8 +35,14 @@ export const NEWCOMER: Steps = {
     await setFault('bluetoothOff', true);
     await see('Bluetooth is off');
   },
-  async dashboardEmpty({ press, see, setFault }) {
+  async pairWithoutPermission({ see, setFault }) {
+    await setFault('permissionDenied', true);
     await setFault('bluetoothOff', false);
+    await see('Bluetooth permission is needed');
+  },
+  async dashboardEmpty({ page, press, see }) {
+    // A reload clears the faults.
+    await page.reload();
     await press(/^Wristward Band/);
     await see('No readings yet');
   },
