@@ -20,6 +20,10 @@ import { post } from '@/tests/support/server/emulatorApi';
 import { EMULATORS, PROJECT_ID, urlOf } from '@/tests/support/server/emulators';
 import { type TestUser, createLogin } from '@/tests/support/server/logins';
 
+// Now and then the Firestore emulator fails a write with "call already cancelled", because
+// some other phone's listener is closing. The failure is still printed.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 /** Seeds and inspects a project's Firestore with the rules off. Its writes fire triggers. */
 export function createAdmin(projectId: string) {
   const app = initializeApp({ projectId }, randomUUID());
