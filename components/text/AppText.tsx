@@ -18,7 +18,7 @@ const MAX_SCALE: Partial<Record<TextVariant, number>> = {
   heroValue: 1.4,
   value: 1.7,
   smallValue: 1.7,
-  button: 1.8,
+  button: 1.4,
 };
 
 export function AppText({
